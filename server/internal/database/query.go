@@ -1,0 +1,26 @@
+package database
+
+import (
+	"errors"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
+
+	"kaamkaaj/internal/apperror"
+)
+
+// Take returns one row of query, or NOT_FOUND naming resource.
+func Take[T any](query *gorm.DB, resource string) (T, error) {
+	var row T
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.NotFound(resource)
+	}
+	return row, err
+}
+
+// IsViolation reports whether err is a violation of the named constraint or unique index.
+func IsViolation(err error, constraintName string) bool {
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && postgresError.ConstraintName == constraintName
+}

@@ -1,0 +1,3 @@
+package httpapi
+
+type LeaveServices struct{}
