@@ -1,0 +1,26 @@
+export default {
+  codes: {
+    NETWORK_ERROR: 'This needs an internet connection. Check yours and try again.',
+    TIMEOUT: 'This is taking too long. Check your internet and try again.',
+    UNAUTHENTICATED: 'You have been signed out. Please sign in again.',
+    FORBIDDEN: 'You are not allowed to do this.',
+    MEMBER_DEACTIVATED: 'Your access to this company has ended. Please talk to your employer.',
+    PLAN_EXPIRED: 'The company’s plan has ended. You can still view and download everything.',
+    NOT_FOUND: 'We could not find this. It may have been removed.',
+    EDIT_CONFLICT: 'Someone else has just changed this. Open it again and retry.',
+    REQUEST_TOO_LARGE: 'This is too large to send.',
+    VALIDATION_FAILED: 'Some details are not right. Please check them.',
+    SMS_UNAVAILABLE: 'We cannot send SMS codes here. Sign in with your e-mail instead.',
+    RATE_LIMITED: 'Too many tries. Please wait a while and try again.',
+    INTERNAL: 'Something went wrong on our side. Please try again.',
+    DELIVERY_FAILED: 'We could not send the message. Please try again.',
+    UNAVAILABLE: 'Kaamkaaj is not reachable right now. Please try again shortly.',
+  },
+  fields: {
+    REQUIRED: 'Please fill this in',
+    INVALID: 'This does not look right',
+    TOO_LONG: 'This is too long',
+    OUT_OF_RANGE: 'This is outside the allowed range',
+    DUPLICATE: 'This is already in use',
+  },
+};

@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectIsOnline } from './connectionSlice';
+
+export function useIsOnline(): boolean {
+  return useSelector(selectIsOnline);
+}
