@@ -1,3 +1,8 @@
 package httpapi
 
-type LeaveServices struct{}
+import "kaamkaaj/internal/leave"
+
+// LeaveServices manage leave.
+type LeaveServices struct {
+	Leave *leave.Service
+}
