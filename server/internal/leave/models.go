@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"kaamkaaj/api"
-	"kaamkaaj/internal/civil"
 )
 
 // Policy says how much leave a type grants in a year.
