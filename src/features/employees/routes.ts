@@ -1,0 +1,14 @@
+import type { RouteDefinitions } from '@/shared/navigation/routes';
+
+declare module '@/shared/navigation/routes' {
+  interface RouteParams {
+    Team: undefined;
+    Employees: undefined;
+    EmployeeDetail: { memberId: string; tab?: string };
+    EmployeeForm: { memberId?: string; step?: string } | undefined;
+    EmployeeImport: undefined;
+    MyProfile: undefined;
+  }
+}
+
+export const employeesRoutes: RouteDefinitions = {};

@@ -1,0 +1,3 @@
+import type { CacheTags } from './cacheTags';
+
+export const attendanceCacheTags: CacheTags = {};
