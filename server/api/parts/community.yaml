@@ -1,6 +1,10 @@
 notificationKinds: [announcement, leaveRequested, leaveDecided, leaveCancelled, correctionRequested, correctionDecided, slipPublished, slipPaid, payrollDraftReady, bankAccountChanged, birthdayWish, deletionRequested, deletionDecided, message]
 
 schemas:
+  NotificationCategory:
+    description: A group of notification kinds that a member can mute.
+    type: string
+    enum: [announcements, requests, decisions, payslips, payroll, birthdays]
   LiveTopic:
     description: A group of resources that changed.
     type: string
@@ -12,7 +16,7 @@ schemas:
     type: string
     enum: [ready, changed, notification, resync, heartbeat]
   LiveCredentials:
-    description: The client's message on the WebSocket at `/live`. It is sent first, and again after each token refresh.
+    description: The client's first and only message on the WebSocket at `/live`.
     type: object
     required: [accessToken]
     properties:

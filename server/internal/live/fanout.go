@@ -15,8 +15,10 @@ const RedisChannel = "kaamkaaj:live"
 
 const resyncRetryInterval = time.Second
 
-// Run exchanges events with the other server copies until ctx ends. It outlasts Redis outages.
+// Run exchanges events with the other server copies until ctx ends, and then closes every socket.
+// It outlasts Redis outages.
 func (h *Hub) Run(ctx context.Context) {
+	defer close(h.stopped)
 	var group sync.WaitGroup
 	group.Go(func() { h.forwardEvents(ctx) })
 	group.Go(func() { h.receiveEvents(ctx) })

@@ -24,6 +24,8 @@ type envelope struct {
 	Notification *api.Notification `json:",omitempty"`
 	// Resync addresses every socket of every company.
 	Resync bool `json:",omitempty"`
+	// Recheck makes the sockets of the audience authenticate again.
+	Recheck bool `json:",omitempty"`
 }
 
 // Hub delivers events to the sockets of this server copy, and through Redis to those of other copies.
@@ -32,6 +34,8 @@ type Hub struct {
 	redis    *redis.Client
 	logger   *slog.Logger
 	outbound chan envelope
+	// stopped is closed when Run returns, and closes every socket.
+	stopped chan struct{}
 	// hasDroppedEvents is true from a lost event until the other copies have been told to resync.
 	hasDroppedEvents atomic.Bool
 
@@ -46,6 +50,7 @@ func NewHub(client *redis.Client, logger *slog.Logger) *Hub {
 		redis:                  client,
 		logger:                 logger,
 		outbound:               make(chan envelope, outboundQueueSize),
+		stopped:                make(chan struct{}),
 		subscriptionsByCompany: map[uuid.UUID]map[*subscription]struct{}{},
 	}
 }
@@ -53,8 +58,17 @@ func NewHub(client *redis.Client, logger *slog.Logger) *Hub {
 // Publish delivers event once the transaction in ctx has committed, or at once outside a transaction.
 // It never blocks and never fails.
 func (h *Hub) Publish(ctx context.Context, event Event) {
+	h.publishAfterCommit(ctx, envelope{Event: event, OriginID: h.id})
+}
+
+// RecheckAccess closes the sockets of memberIDs whose session, membership or role has changed.
+// It takes effect as Publish does. Without it, a socket notices the change at its next heartbeat.
+func (h *Hub) RecheckAccess(ctx context.Context, companyID uuid.UUID, memberIDs ...uuid.UUID) {
+	h.publishAfterCommit(ctx, envelope{Event: NewEvent(companyID, ToMembers(memberIDs...)), OriginID: h.id, Recheck: true})
+}
+
+func (h *Hub) publishAfterCommit(ctx context.Context, message envelope) {
 	database.AfterCommit(ctx, func() {
-		message := envelope{Event: event, OriginID: h.id}
 		h.deliverLocally(message)
 		select {
 		case h.outbound <- message:

@@ -15,12 +15,13 @@ const maxQueuedNotifications = 32
 type subscription struct {
 	// signal holds a value while the buffer is not empty.
 	signal chan struct{}
+	actor  access.Actor
 
 	mutex         sync.Mutex
-	actor         access.Actor
 	topics        []api.LiveTopic
 	notifications []api.Notification
 	needsResync   bool
+	needsRecheck  bool
 }
 
 func newSubscription(actor access.Actor) *subscription {
@@ -29,17 +30,18 @@ func newSubscription(actor access.Actor) *subscription {
 
 // add buffers the content of message if its audience includes the subscriber.
 func (s *subscription) add(message envelope) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
 	if !message.Audience.includes(s.actor) {
 		return
 	}
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
 	for _, topic := range message.Topics {
 		if !slices.Contains(s.topics, topic) {
 			s.topics = append(s.topics, topic)
 		}
 	}
 	s.needsResync = s.needsResync || message.Resync
+	s.needsRecheck = s.needsRecheck || message.Recheck
 	if message.Notification != nil {
 		if len(s.notifications) < maxQueuedNotifications {
 			s.notifications = append(s.notifications, *message.Notification)
@@ -53,11 +55,10 @@ func (s *subscription) add(message envelope) {
 	}
 }
 
-// takeMessages empties the buffer.
-func (s *subscription) takeMessages() []api.LiveMessage {
+// takeMessages empties the buffer. needsRecheck reports that the subscriber's access may have changed.
+func (s *subscription) takeMessages() (messages []api.LiveMessage, needsRecheck bool) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	var messages []api.LiveMessage
 	if s.needsResync {
 		messages = append(messages, api.LiveMessage{Type: api.LiveMessageTypeResync})
 	}
@@ -67,6 +68,8 @@ func (s *subscription) takeMessages() []api.LiveMessage {
 	for _, notification := range s.notifications {
 		messages = append(messages, api.LiveMessage{Type: api.LiveMessageTypeNotification, Notification: &notification})
 	}
-	s.topics, s.notifications, s.needsResync = nil, nil, false
-	return messages
+	// A resync stands for lost events, which may include a recheck.
+	needsRecheck = s.needsRecheck || s.needsResync
+	s.topics, s.notifications, s.needsResync, s.needsRecheck = nil, nil, false, false
+	return messages, needsRecheck
 }
