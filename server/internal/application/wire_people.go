@@ -1,6 +1,17 @@
 package application
 
-import "kaamkaaj/internal/httpapi"
+import (
+	"kaamkaaj/internal/company"
+	"kaamkaaj/internal/httpapi"
+	"kaamkaaj/internal/member"
+	"kaamkaaj/internal/schedule"
+)
 
 func wirePeople(h *httpapi.Handlers, d Dependencies) {
+	h.Companies = company.NewService(d.DB, d.Clock, d.Keyring, h.Audit)
+	h.Schedule = schedule.NewService(d.DB, d.Clock, h.Audit)
+	h.Members = member.NewService(member.Dependencies{
+		DB: d.DB, Clock: d.Clock, Logger: d.Logger, Keyring: d.Keyring, Messenger: d.Messenger, Limiter: d.Limiter,
+		Audit: h.Audit, Companies: h.Companies, Schedule: h.Schedule, PublicURL: d.PublicURL,
+	})
 }

@@ -1,3 +1,14 @@
 package httpapi
 
-type PeopleServices struct{}
+import (
+	"kaamkaaj/internal/company"
+	"kaamkaaj/internal/member"
+	"kaamkaaj/internal/schedule"
+)
+
+// PeopleServices serve the company, its schedule and its members.
+type PeopleServices struct {
+	Companies *company.Service
+	Schedule  *schedule.Service
+	Members   *member.Service
+}

@@ -1,0 +1,63 @@
+package schedule
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"kaamkaaj/internal/database"
+)
+
+const calendarTemplate = `json_build_object(
+	'terms', (
+		SELECT json_agg(json_build_object(
+			'shiftID', shift_id, 'name', shifts.name, 'effectiveFrom', effective_from,
+			'start', to_char(start_minute * interval '1 minute', 'HH24:MI'),
+			'end', to_char(end_minute * interval '1 minute', 'HH24:MI'),
+			'graceMin', grace_min, 'weekOffs', week_offs) ORDER BY effective_from)
+		FROM shift_terms JOIN shifts ON shifts.id = shift_id WHERE shift_terms.company_id = @companyID),
+	'assignments', (
+		SELECT json_agg(json_build_object(
+			'memberID', member_id, 'effectiveFrom', effective_from, 'shiftID', shift_id) ORDER BY effective_from)
+		FROM shift_assignments WHERE company_id = @companyID AND %s),
+	'holidays', (
+		SELECT json_agg(json_build_object('date', date, 'name', name)) FROM holidays WHERE company_id = @companyID))`
+
+// UnmarshalJSON decodes the result of BuildCalendarExpression.
+func (c *Calendar) UnmarshalJSON(data []byte) error {
+	var rows struct {
+		Terms       []Terms
+		Assignments []Assignment
+		Holidays    []Holiday
+	}
+	if err := json.Unmarshal(data, &rows); err != nil {
+		return err
+	}
+	*c = *NewCalendar(rows.Terms, rows.Assignments, rows.Holidays)
+	return nil
+}
+
+// BuildCalendarExpression returns SQL for the calendar of the company @companyID, as JSON that decodes into Calendar.
+// memberCondition is constant SQL on the column member_id.
+// It lets a caller load the calendar in the same round trip as other data.
+func BuildCalendarExpression(memberCondition string) string {
+	return fmt.Sprintf(calendarTemplate, memberCondition)
+}
+
+// LoadCalendar returns, in one query, the calendar of memberIDs, or of every member when memberIDs is nil.
+func (s *Service) LoadCalendar(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID) (*Calendar, error) {
+	memberCondition := "member_id = ANY(@memberIDs)"
+	if memberIDs == nil {
+		memberCondition = "true"
+	}
+	var row struct {
+		Calendar Calendar `gorm:"serializer:json"`
+	}
+	err := s.db.Session(ctx).Raw(
+		"SELECT "+BuildCalendarExpression(memberCondition)+" AS calendar",
+		map[string]any{"companyID": companyID, "memberIDs": database.IDArray(memberIDs)},
+	).Scan(&row).Error
+	return &row.Calendar, err
+}
