@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '@/shared/theme/makeStyles';
+import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
+
+import { Button, type ButtonProps } from './Button';
+import { PinnedFooter } from './PinnedFooter';
+import { useBottomInset } from './useBottomInset';
+
+export interface ScreenFrameProps {
+  /** A `HeaderBlock` that scrolls with the content. The route must hide the navigator's header. */
+  header?: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** The labelled floating button. The content gets enough padding to scroll clear of it. */
+  floatingAction?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
+}
+
+const FLOATING_BUTTON_CLEARANCE = 88;
+
+/** Returns the padding that the end of a screen's scrolling content needs. */
+export function useContentBottomPadding({ footer, floatingAction }: ScreenFrameProps): number {
+  const bottomInset = useBottomInset();
+  return (footer ? 0 : bottomInset) + (floatingAction ? FLOATING_BUTTON_CLEARANCE : spacing.xxl);
+}
+
+/** The parts of `Screen` and `ListScreen` that do not scroll. */
+export function ScreenFrame({
+  header,
+  footer,
+  floatingAction,
+  children,
+}: ScreenFrameProps & { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.body}>
+        {children}
+        {Boolean(header) && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+        {floatingAction && (
+          <Button
+            icon="add"
+            style={[styles.floatingButton, { bottom: spacing.lg + (footer ? 0 : bottomInset) }]}
+            {...floatingAction}
+          />
+        )}
+      </View>
+      {Boolean(footer) && <PinnedFooter bottomInset={bottomInset}>{footer}</PinnedFooter>}
+    </View>
+  );
+}
+
+export const contentStyles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  narrow: { maxWidth: sizes.formMaxWidth },
+  stack: { paddingTop: spacing.lg, gap: spacing.md },
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.header },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    maxWidth: '90%',
+    minHeight: 54,
+    paddingRight: spacing.xl,
+    borderRadius: radii.full,
+    ...shadows.floating,
+  },
+}));

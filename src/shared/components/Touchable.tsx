@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role by default, and dimming while pressed or disabled. */
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } });
