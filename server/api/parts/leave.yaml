@@ -1,3 +1,202 @@
+paths:
+  /leave/types:
+    get:
+      operationId: listLeaveTypes
+      tags: [LeaveTypes]
+      summary: List the leave types in use.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200': { description: The types., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveTypeList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createLeaveType
+      tags: [LeaveTypes]
+      summary: Add a leave type.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveTypeInput' } } }
+      responses:
+        '201': { description: The type., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveType' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/types/{id}:
+    patch:
+      operationId: updateLeaveType
+      tags: [LeaveTypes]
+      summary: Change a leave type from the current leave year on.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveTypePatch' } } }
+      responses:
+        '200': { description: The type., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveType' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: archiveLeaveType
+      tags: [LeaveTypes]
+      summary: Withdraw a leave type. Its requests stay.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: The type was archived. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/balances:
+    get:
+      operationId: listLeaveBalances
+      tags: [Leave]
+      summary: List a member's balance of each leave type.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: year, in: query, description: Defaults to the current leave year., schema: { type: integer, minimum: 1900, maximum: 2099 } }
+        - { $ref: '#/components/parameters/MemberIdFilter' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200': { description: The balances., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveBalanceList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/statement:
+    get:
+      operationId: getLeaveStatement
+      tags: [Leave]
+      summary: Explain one balance line by line.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: typeId, in: query, required: true, schema: { type: string, format: uuid } }
+        - { name: year, in: query, description: Defaults to the current leave year., schema: { type: integer, minimum: 1900, maximum: 2099 } }
+        - { $ref: '#/components/parameters/MemberIdFilter' }
+      responses:
+        '200': { description: The statement., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveStatement' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/adjustments:
+    post:
+      operationId: createLeaveAdjustment
+      tags: [Leave]
+      summary: Set an opening balance, or add or remove days.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveAdjustmentInput' } } }
+      responses:
+        '201': { description: The statement after the change., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveStatement' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/preview:
+    get:
+      operationId: previewLeaveRequest
+      tags: [Leave]
+      summary: Count the days of a request, and report why it would be refused.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: typeId, in: query, required: true, schema: { type: string, format: uuid } }
+        - { name: from, in: query, required: true, schema: { type: string, format: date } }
+        - { name: to, in: query, required: true, schema: { type: string, format: date } }
+        - { name: halfDay, in: query, schema: { type: boolean } }
+        - { $ref: '#/components/parameters/MemberIdFilter' }
+      responses:
+        '200': { description: The preview., content: { application/json: { schema: { $ref: '#/components/schemas/LeavePreview' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave:
+    get:
+      operationId: listLeaveRequests
+      tags: [Leave]
+      summary: List a member's requests, latest dates first.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { $ref: '#/components/parameters/MemberIdFilter' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200': { description: The requests., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveRequestList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createLeaveRequest
+      tags: [Leave]
+      summary: Apply for leave. Leave that a manager records for another member is approved at once.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveRequestInput' } } }
+      responses:
+        '201': { description: The request., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveRequest' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/{id}/decision:
+    post:
+      operationId: decideLeaveRequest
+      tags: [Leave]
+      summary: Approve or reject a pending request.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveDecision' } } }
+      responses:
+        '200': { description: The request., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveRequest' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/{id}/cancellation:
+    post:
+      operationId: cancelLeaveRequest
+      tags: [Leave]
+      summary: Cancel a pending or approved request. Only a manager can cancel leave that has begun.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200': { description: The request., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveRequest' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/approvals:
+    get:
+      operationId: listLeaveApprovals
+      tags: [Leave]
+      summary: List the pending requests that the caller can decide, oldest first.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200': { description: The requests., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveApprovalList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /leave/calendar:
+    get:
+      operationId: getLeaveCalendar
+      tags: [Leave]
+      summary: Report who is away on each date of a month.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: month, in: query, required: true, schema: { type: string, format: month } }
+      responses:
+        '200': { description: The calendar., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveCalendar' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
 errorCodes:
   LEAVE_OVERLAP: 409
   LEAVE_NOT_PENDING: 409

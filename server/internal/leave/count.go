@@ -33,3 +33,5 @@ func CountLeaveDays(span Span, getCapacity DayCapacity) HalfDays {
 func (s Span) clip(first, last civil.Date) Span {
 	return Span{From: max(s.From, first), To: min(s.To, last), HalfDay: s.HalfDay}
 }
+
+func (s Span) countDates() int { return int(s.To-s.From) + 1 }
