@@ -48,7 +48,9 @@ func newAdjustment(kind api.LeaveAdjustmentKind, dayCount float64) Adjustment {
 	return Adjustment{Year: 2026, Kind: kind, Amount: ToHalfDays(dayCount), CreatedAt: parseDate("2026-06-01").Start()}
 }
 
-func getBalance(account Account, year int) float64 { return account.BuildStatement(year).Balance.ToDays() }
+func getBalance(account Account, year int) float64 {
+	return account.BuildStatement(year).Balance.ToDays()
+}
 
 func TestCountLeaveDays(t *testing.T) {
 	cases := []struct {

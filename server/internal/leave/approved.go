@@ -7,6 +7,7 @@ import (
 
 	"kaamkaaj/api"
 	"kaamkaaj/internal/civil"
+	"kaamkaaj/internal/database"
 )
 
 // Approved is one approved request, with what attendance and payroll need of its type.
@@ -41,7 +42,7 @@ func (s *Service) LoadApproved(ctx context.Context, companyID uuid.UUID, memberI
 		Joins("JOIN leave_types ON leave_types.id = type_id").
 		Where("status = ? AND to_date >= ? AND from_date <= ?", api.LeaveStatusApproved, from, to)
 	if memberIDs != nil {
-		query = query.Where("member_id IN ?", memberIDs)
+		query = query.Where("member_id = ANY(?)", database.IDArray(memberIDs))
 	}
 	var rows []Approved
 	if err := query.Scan(&rows).Error; err != nil {

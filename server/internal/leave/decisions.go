@@ -12,12 +12,13 @@ import (
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/optional"
 )
 
 // DecideRequest approves or rejects a pending request. HR cannot decide their own, and a rejection needs a comment.
 // It returns LEAVE_NOT_PENDING, or INSUFFICIENT_BALANCE when the balance has dropped since the application.
 func (s *Service) DecideRequest(ctx context.Context, actor access.Actor, id uuid.UUID, decision api.LeaveDecision) (api.LeaveRequest, error) {
-	comment := strings.TrimSpace(getOrDefault(decision.Comment, ""))
+	comment := strings.TrimSpace(optional.Get(decision.Comment))
 	return database.Transact(ctx, s.db, func(ctx context.Context) (api.LeaveRequest, error) {
 		request, records, err := s.lockRequest(ctx, actor, id)
 		if err != nil {
@@ -29,10 +30,7 @@ func (s *Service) DecideRequest(ctx context.Context, actor access.Actor, id uuid
 		if refusal := records.checkDecision(request, decision.Status, comment); refusal != nil {
 			return api.LeaveRequest{}, refusal
 		}
-		request.Status, request.DecidedBy = api.LeaveStatus(decision.Status), &actor.MemberID
-		if comment != "" {
-			request.Comment = &comment
-		}
+		request.Status, request.DecidedBy, request.Comment = api.LeaveStatus(decision.Status), &actor.MemberID, optional.OmitZero(comment)
 		if err := s.updateStatus(ctx, request); err != nil {
 			return api.LeaveRequest{}, err
 		}

@@ -84,7 +84,10 @@ func (l ledger) checkType(typeID uuid.UUID) error {
 
 // resolveYear returns the leave year that an optional parameter names, which defaults to the current one.
 func (l ledger) resolveYear(year *int) int {
-	return getOrDefault(year, l.yearStart.GetYear(l.today))
+	if year != nil {
+		return *year
+	}
+	return l.yearStart.GetYear(l.today)
 }
 
 func (l ledger) getAccount(memberID, typeID uuid.UUID) Account {
@@ -118,11 +121,4 @@ func (l ledger) toAPIRequest(actor access.Actor, request Request) api.LeaveReque
 		Reason: request.Reason, Status: request.Status, DecidedBy: request.DecidedBy, Comment: request.Comment,
 		CreatedAt: request.CreatedAt, CanCancel: canCancel(actor, request, l.today),
 	}
-}
-
-func getOrDefault[T any](value *T, defaultValue T) T {
-	if value == nil {
-		return defaultValue
-	}
-	return *value
 }

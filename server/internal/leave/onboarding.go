@@ -45,7 +45,11 @@ func (s *Service) SetOpeningBalances(ctx context.Context, actor access.Actor, ba
 	if len(balances) == 0 {
 		return nil
 	}
-	year := s.clock.Today().Year()
+	yearStart, err := s.loadYearStart(ctx, actor.CompanyID)
+	if err != nil {
+		return err
+	}
+	year := yearStart.GetYear(s.clock.Today())
 	adjustments := make([]Adjustment, len(balances))
 	for index, balance := range balances {
 		adjustments[index] = Adjustment{

@@ -10,6 +10,7 @@ import (
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/live"
 	"kaamkaaj/internal/notification"
+	"kaamkaaj/internal/optional"
 )
 
 // The report methods record the audit entry, notification and live event of a change, in the caller's transaction.
@@ -67,7 +68,7 @@ func (s *Service) publishChange(ctx context.Context, request Request) {
 func (r Request) toNotificationParams(applicantName string) notification.Params {
 	return notification.Params{
 		TargetID: r.ID, Name: applicantName, From: r.From, To: r.To,
-		Approved: r.Status == api.LeaveStatusApproved, Comment: getOrDefault(r.Comment, ""),
+		Approved: r.Status == api.LeaveStatusApproved, Comment: optional.Get(r.Comment),
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/optional"
 )
 
 const maxRequestDateCount = 366
@@ -92,8 +93,8 @@ func buildRequest(actor access.Actor, input api.LeaveRequestInput) (Request, err
 	}
 	request := Request{
 		ID: database.NewID(), CompanyID: actor.CompanyID, MemberID: memberID, TypeID: input.TypeID,
-		Span:   Span{From: input.From, To: input.To, HalfDay: getOrDefault(input.HalfDay, false)},
-		Reason: strings.TrimSpace(getOrDefault(input.Reason, "")),
+		Span:   Span{From: input.From, To: input.To, HalfDay: optional.Get(input.HalfDay)},
+		Reason: strings.TrimSpace(optional.Get(input.Reason)),
 		Status: api.LeaveStatusPending,
 	}
 	switch {

@@ -5,8 +5,14 @@ import (
 
 	"github.com/google/uuid"
 
+	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/civil"
+	"kaamkaaj/internal/company"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/live"
+	"kaamkaaj/internal/member"
+	"kaamkaaj/internal/notification"
+	"kaamkaaj/internal/schedule"
 )
 
 // CorrectedDay is a day whose status HR corrected to anything but on leave. It gives the day's leave back.
@@ -23,17 +29,43 @@ type Corrections interface {
 	LoadCorrectedDays(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, from, to civil.Date) ([]CorrectedDay, error)
 }
 
+// Dependencies are the services of lower layers.
+type Dependencies struct {
+	DB            *database.DB
+	Clock         civil.Clock
+	Audit         *audit.Service
+	Companies     *company.Service
+	Schedule      *schedule.Service
+	Members       *member.Service
+	Notifications *notification.Service
+	Hub           *live.Hub
+}
+
 // Service manages leave types, requests and balances.
 type Service struct {
-	db          *database.DB
-	clock       civil.Clock
-	corrections Corrections
+	db            *database.DB
+	clock         civil.Clock
+	audit         *audit.Service
+	companies     *company.Service
+	schedules     *schedule.Service
+	members       *member.Service
+	notifications *notification.Service
+	hub           *live.Hub
+	corrections   Corrections
 }
 
 // NewService returns the leave service. Start-up must call SetCorrections before the service is used.
-func NewService(db *database.DB, clock civil.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(d Dependencies) *Service {
+	return &Service{
+		db: d.DB, clock: d.Clock, audit: d.Audit, companies: d.Companies, schedules: d.Schedule,
+		members: d.Members, notifications: d.Notifications, hub: d.Hub,
+	}
 }
 
 // SetCorrections connects the attendance service, which is constructed later because it depends on this one.
 func (s *Service) SetCorrections(corrections Corrections) { s.corrections = corrections }
+
+func (s *Service) loadYearStart(ctx context.Context, companyID uuid.UUID) (YearStart, error) {
+	current, err := s.companies.Load(ctx, companyID)
+	return YearStart(current.GetLeaveYearStart()), err
+}

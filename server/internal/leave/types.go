@@ -14,6 +14,7 @@ import (
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/live"
+	"kaamkaaj/internal/optional"
 	"kaamkaaj/internal/textinput"
 )
 
@@ -119,17 +120,19 @@ func translateDuplicateName(err error) error {
 }
 
 func (t Type) applyPatch(patch api.LeaveTypePatch) (Type, error) {
-	t.Name = textinput.CleanLine(getOrDefault(patch.Name, t.Name))
-	if t.Name == "" {
+	optional.Assign(&t.Name, patch.Name)
+	if t.Name = textinput.CleanLine(t.Name); t.Name == "" {
 		return Type{}, apperror.InvalidField("name", api.FieldErrorCodeRequired)
 	}
-	t.Paid = getOrDefault(patch.Paid, t.Paid)
-	t.Policy = Policy{
-		Unlimited:         getOrDefault(patch.Unlimited, t.Unlimited),
-		AnnualQuota:       ToHalfDays(getOrDefault(patch.AnnualQuota, t.AnnualQuota.ToDays())),
-		Accrual:           getOrDefault(patch.Accrual, t.Accrual),
-		ProrateForJoiners: getOrDefault(patch.ProrateForJoiners, t.ProrateForJoiners),
-		CarryForwardLimit: ToHalfDays(getOrDefault(patch.CarryForwardLimit, t.CarryForwardLimit.ToDays())),
+	optional.Assign(&t.Paid, patch.Paid)
+	optional.Assign(&t.Unlimited, patch.Unlimited)
+	optional.Assign(&t.Accrual, patch.Accrual)
+	optional.Assign(&t.ProrateForJoiners, patch.ProrateForJoiners)
+	if patch.AnnualQuota != nil {
+		t.AnnualQuota = ToHalfDays(*patch.AnnualQuota)
+	}
+	if patch.CarryForwardLimit != nil {
+		t.CarryForwardLimit = ToHalfDays(*patch.CarryForwardLimit)
 	}
 	return t, nil
 }
