@@ -9,6 +9,176 @@ errorCodes:
 
 auditActions: [attendanceCorrected, attendanceCorrectionRemoved, attendanceFlagsAccepted, correctionRequestDecided]
 
+paths:
+  /punches:
+    post:
+      operationId: createPunch
+      tags: [Attendance]
+      summary: Punch in or out. Resending an id returns the stored punch.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PunchInput' } } }
+      responses:
+        '201': { description: The stored punch., content: { application/json: { schema: { $ref: '#/components/schemas/Punch' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance:
+    get:
+      operationId: listAttendance
+      tags: [Attendance]
+      summary: List a member's employed days of a month.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: month, in: query, required: true, schema: { type: string, format: month } }
+        - $ref: '#/components/parameters/MemberIdFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The days in date order., content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/team:
+    get:
+      operationId: listTeamAttendance
+      tags: [Attendance]
+      summary: List one date of every employed member. The counts ignore the status and flagged filters.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: date, in: query, description: Defaults to today., schema: { type: string, format: date } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/AttendanceCategory' } }
+        - { name: flagged, in: query, schema: { type: boolean } }
+        - { name: officeId, in: query, schema: { type: string, format: uuid } }
+        - { name: search, in: query, description: Part of a name., schema: { type: string, maxLength: 100 } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The days in name order., content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/day:
+    get:
+      operationId: getAttendanceLog
+      tags: [Attendance]
+      summary: Get one day of a member, with its shift, correction and latest correction request.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+        - $ref: '#/components/parameters/MemberIdFilter'
+      responses:
+        '200': { description: The log., content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceLog' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/muster-roll:
+    get:
+      operationId: exportMusterRoll
+      tags: [Attendance]
+      summary: Download a month as a grid of members by day.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: month, in: query, required: true, schema: { type: string, format: month } }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The workbook.
+          headers:
+            Content-Disposition: { required: true, schema: { type: string } }
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/corrections:
+    put:
+      operationId: correctAttendance
+      tags: [Attendance]
+      summary: Set the status of one or many days, all or none. A day with punches needs a reason.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionBatch' } } }
+      responses:
+        '204': { description: The days were corrected. }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/correction-removals:
+    post:
+      operationId: removeCorrection
+      tags: [Attendance]
+      summary: Remove a day's correction, so that its punches decide it again.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceDayKey' } } }
+      responses:
+        '204': { description: The day has no correction. }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/flag-acceptances:
+    post:
+      operationId: acceptAttendanceFlags
+      tags: [Attendance]
+      summary: Accept the current flags of a day.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceDayKey' } } }
+      responses:
+        '204': { description: The day is no longer flagged. }
+        default: { $ref: '#/components/responses/Problem' }
+  /correction-requests:
+    get:
+      operationId: listPendingCorrectionRequests
+      tags: [Attendance]
+      summary: List the pending correction requests that the caller can decide, oldest first.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The requests., content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionRequestList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createCorrectionRequest
+      tags: [Attendance]
+      summary: Ask for one of the caller's days to be corrected to the given times.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionRequestInput' } } }
+      responses:
+        '201': { description: The request., content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionRequest' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /correction-requests/{id}/decision:
+    post:
+      operationId: decideCorrectionRequest
+      tags: [Attendance]
+      summary: Approve or reject a pending request. Rejection needs a comment.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionDecision' } } }
+      responses:
+        '200': { description: The request., content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionRequest' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /correction-requests/{id}/cancellation:
+    post:
+      operationId: cancelCorrectionRequest
+      tags: [Attendance]
+      summary: Withdraw one of the caller's pending requests.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { description: The request., content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionRequest' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
 schemas:
   PunchType: { type: string, enum: [in, out] }
   PunchState: { type: string, enum: [notIn, in, out] }

@@ -29,7 +29,7 @@ type Leave struct {
 type Override struct {
 	Status api.AttendanceStatus
 	// Hours replaces the punched times when it is set.
-	Hours *TimeRange
+	Hours *Hours
 }
 
 // DayInput is everything that decides one employed day of one member.
@@ -61,7 +61,7 @@ type Day struct {
 	HasEnded    bool
 	HasPunches  bool
 	IsCorrected bool
-	// Leave is set only when Status is onLeave.
+	// Leave is set when Status is onLeave, and for the half of a leave that a correction to halfDay leaves in place.
 	Leave Leave
 	// IsOtherHalfAbsent reports a half-day leave on a day that would otherwise be absent.
 	IsOtherHalfAbsent bool
@@ -79,7 +79,7 @@ func EvaluateDay(input DayInput, now time.Time) Day {
 
 	switch {
 	case input.Override != nil:
-		day.applyOverride(*input.Override, input.WorkDay)
+		day.applyOverride(input)
 	case input.IsHoliday:
 		day.Status = api.AttendanceStatusHoliday
 	case input.IsWeekOff:
@@ -118,7 +118,7 @@ func (d *Day) addPunches(input DayInput, now time.Time) {
 	if openPunch != nil {
 		countedUntil := now
 		if d.HasEnded {
-			countedUntil = input.WorkDay.ShiftEnd
+			countedUntil = input.WorkDay.Shift.GetEnd(d.Date)
 			d.addFlags(FlagNoPunchOut, openPunch.AcceptedFlags)
 		}
 		worked += max(0, countedUntil.Sub(openPunch.At))
@@ -132,14 +132,18 @@ func (d *Day) addFlags(flags, acceptedFlags FlagSet) {
 	d.IsFlagged = d.IsFlagged || flags&^acceptedFlags != 0
 }
 
-func (d *Day) applyOverride(override Override, workDay WorkDay) {
+func (d *Day) applyOverride(input DayInput) {
+	override := input.Override
 	d.Status, d.IsCorrected, d.IsFlagged = override.Status, true, false
 	if override.Hours != nil {
-		d.InAt, d.OutAt = workDay.Resolve(*override.Hours)
+		d.InAt, d.OutAt = input.WorkDay.ResolveHours(*override.Hours)
 		d.WorkedMin = int(d.OutAt.Sub(d.InAt) / time.Minute)
 	}
 	if override.Status == api.AttendanceStatusAbsent {
 		d.InAt, d.OutAt, d.WorkedMin = time.Time{}, time.Time{}, 0
+	}
+	if override.Status == api.AttendanceStatusHalfDay && input.Leave != nil && !input.IsHoliday && !input.IsWeekOff {
+		d.Leave = Leave{IsPaid: input.Leave.IsPaid, IsHalfDay: true}
 	}
 }
 
@@ -157,8 +161,8 @@ func (d *Day) gradeWork() api.AttendanceStatus {
 }
 
 func calculateLateMin(arrival time.Time, workDay WorkDay) int {
-	delayMin := int(arrival.Sub(workDay.ShiftStart) / time.Minute)
-	if delayMin <= workDay.GraceMin {
+	delayMin := int(arrival.Sub(workDay.Shift.GetStart(workDay.Date)) / time.Minute)
+	if delayMin <= workDay.Shift.GraceMin {
 		return 0
 	}
 	return delayMin

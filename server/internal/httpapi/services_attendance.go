@@ -1,3 +1,8 @@
 package httpapi
 
-type AttendanceServices struct{}
+import "kaamkaaj/internal/attendance"
+
+// AttendanceServices serve punches, days and corrections.
+type AttendanceServices struct {
+	Attendance *attendance.Service
+}
