@@ -11,14 +11,6 @@ import (
 
 const pendingBatchSize = 1000
 
-// pendingRow is a notification with what delivery needs to know about its recipient.
-type pendingRow struct {
-	Notification
-	Language        api.Language
-	MutedCategories []api.NotificationCategory `gorm:"serializer:json"`
-	PushToken       *string
-}
-
 // GetRecordedSignal returns a channel that yields after this server copy commits notifications.
 func (s *Service) GetRecordedSignal() <-chan struct{} { return s.recorded }
 
@@ -38,7 +30,8 @@ func (s *Service) Deliver(ctx context.Context, gateway PushGateway, id uuid.UUID
 		if err := s.db.Lock(ctx, "notification:"+id.String()); err != nil {
 			return err
 		}
-		rows, err := s.loadPendingRows(ctx, id)
+		var rows []recipientRow
+		err := s.queryWithRecipients(ctx).Where("notifications.id = ? AND push_pending", id).Find(&rows).Error
 		if err != nil {
 			return err
 		}
@@ -69,19 +62,8 @@ func (s *Service) clearPending(ctx context.Context, id uuid.UUID, excludedMember
 	return query.Update("push_pending", false).Error
 }
 
-func (s *Service) loadPendingRows(ctx context.Context, id uuid.UUID) ([]pendingRow, error) {
-	var rows []pendingRow
-	err := s.db.Session(ctx).Raw(`
-		SELECT notifications.*, members.language, settings.muted_categories, settings.push_token
-		FROM notifications
-		JOIN members ON members.id = notifications.member_id
-		LEFT JOIN notification_settings AS settings ON settings.member_id = notifications.member_id
-		WHERE notifications.id = ? AND push_pending AND NOT read`, id).Scan(&rows).Error
-	return rows, err
-}
-
 // groupIntoPushes returns one push for each language and target, without the recipients who muted the category.
-func groupIntoPushes(rows []pendingRow) []*Push {
+func groupIntoPushes(rows []recipientRow) []*Push {
 	type groupKey struct {
 		language api.Language
 		targetID uuid.UUID
@@ -89,7 +71,7 @@ func groupIntoPushes(rows []pendingRow) []*Push {
 	var pushes []*Push
 	pushByKey := map[groupKey]*Push{}
 	for _, row := range rows {
-		if row.isMuted(row.MutedCategories) {
+		if row.isMuted() {
 			continue
 		}
 		key := groupKey{language: row.Language}
@@ -98,7 +80,7 @@ func groupIntoPushes(rows []pendingRow) []*Push {
 		}
 		push := pushByKey[key]
 		if push == nil {
-			push = &Push{CompanyID: row.CompanyID, Notification: row.toAPI(row.Language, nil)}
+			push = &Push{CompanyID: row.CompanyID, Notification: row.toAPI()}
 			pushByKey[key] = push
 			pushes = append(pushes, push)
 		}

@@ -1,10 +1,12 @@
 package notification
 
 import (
+	"context"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"kaamkaaj/api"
 )
@@ -48,18 +50,33 @@ type Settings struct {
 // TableName implements schema.Tabler.
 func (Settings) TableName() string { return "notification_settings" }
 
-func (n Notification) toAPI(language api.Language, mutedCategories []api.NotificationCategory) api.Notification {
-	title, body := renderText(n.Kind, n.Params, language)
-	rendered := api.Notification{
-		ID: n.ID, Kind: n.Kind, Title: title, Body: body, TargetID: n.TargetID, CreatedAt: n.CreatedAt, Read: n.Read,
-		Muted: n.isMuted(mutedCategories),
-	}
-	if n.Params.Date != 0 {
-		rendered.Date = &n.Params.Date
-	}
-	return rendered
+// recipientRow is a notification with the choices of its recipient.
+type recipientRow struct {
+	Notification
+	Language        api.Language
+	MutedCategories []api.NotificationCategory `gorm:"serializer:json"`
+	PushToken       *string
 }
 
-func (n Notification) isMuted(mutedCategories []api.NotificationCategory) bool {
-	return slices.Contains(mutedCategories, categoryByKind[n.Kind])
+// queryWithRecipients selects the columns of recipientRow.
+func (s *Service) queryWithRecipients(ctx context.Context) *gorm.DB {
+	return s.db.Session(ctx).Table("notifications").
+		Select("notifications.*, members.language, settings.muted_categories, settings.push_token").
+		Joins("JOIN members ON members.id = notifications.member_id").
+		Joins("LEFT JOIN notification_settings AS settings ON settings.member_id = notifications.member_id")
+}
+
+func (r recipientRow) isMuted() bool {
+	return slices.Contains(r.MutedCategories, categoryByKind[r.Kind])
+}
+
+func (r recipientRow) toAPI() api.Notification {
+	title, body := renderText(r.Kind, r.Params, r.Language)
+	rendered := api.Notification{
+		ID: r.ID, Kind: r.Kind, Title: title, Body: body, TargetID: r.TargetID, CreatedAt: r.CreatedAt, Read: r.Read, Muted: r.isMuted(),
+	}
+	if r.Params.Date != 0 {
+		rendered.Date = &r.Params.Date
+	}
+	return rendered
 }
