@@ -26,7 +26,7 @@ func newJobRunner(h *httpapi.Handlers, d Dependencies, options JobOptions) *jobs
 		Logger:           d.Logger,
 		Notifications:    h.Notifications,
 		PushGateway:      gateway,
-		PeriodicJobs:     slices.Concat(listPeopleJobs(h, d), listPayrollJobs(h, d), listOpsJobs(h, d)),
+		PeriodicJobs:     slices.Concat(listPeopleJobs(h, d), listCommunityJobs(h), listPayrollJobs(h, d), listOpsJobs(h, d)),
 		IsSchedulePaused: options.IsSchedulePaused,
 	}
 }

@@ -1,6 +1,9 @@
 package httpapi
 
 import (
+	"kaamkaaj/internal/announcement"
+	"kaamkaaj/internal/birthday"
+	"kaamkaaj/internal/feedback"
 	"kaamkaaj/internal/live"
 	"kaamkaaj/internal/notification"
 )
@@ -9,4 +12,7 @@ import (
 type CommunityServices struct {
 	Live          *live.Hub
 	Notifications *notification.Service
+	Announcements *announcement.Service
+	Birthdays     *birthday.Service
+	Feedback      *feedback.Service
 }

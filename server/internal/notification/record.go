@@ -62,7 +62,7 @@ func (s *Service) recordForRoles(ctx context.Context, companyID, excludedID uuid
 
 // queryMembers selects the members who still have access to the company.
 func (s *Service) queryMembers(ctx context.Context, companyID uuid.UUID) *gorm.DB {
-	return s.db.InCompany(ctx, companyID).Table("members")
+	return s.db.InCompany(ctx, companyID).Table("members").Where("access_ends_at IS NULL OR access_ends_at > ?", s.clock())
 }
 
 // insert adds a row for each member_id and target_id that recipients selects.
