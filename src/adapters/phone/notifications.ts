@@ -1,0 +1,106 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  type NotificationSettings,
+  TriggerType,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+import type { DeviceNotification, NotificationChannel, NotificationPermission, Notifications } from '../notifications';
+
+type TapListener = Parameters<Notifications['subscribeToTaps']>[0];
+
+/** The drawable that the app's config plugin adds to the Android project. */
+const SMALL_ICON_NAME = 'notification_icon';
+
+/** notifee refuses a trigger that is already past when it validates it. */
+const MIN_SCHEDULE_DELAY_MS = 2000;
+
+function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+function createChannel(channel: NotificationChannel): Promise<string> {
+  return notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
+}
+
+function toNotifeeNotification(channel: NotificationChannel, notification: DeviceNotification): Notification {
+  const { id, data = {} } = notification;
+  // Android reads both texts as HTML.
+  const encode = Platform.OS === 'android' ? escapeHtml : (text: string) => text;
+  const body = encode(notification.body);
+  return {
+    id,
+    title: encode(notification.title),
+    body,
+    data,
+    android: {
+      channelId: channel.id,
+      smallIcon: SMALL_ICON_NAME,
+      pressAction: { id: 'default' },
+      ...(body && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
+    },
+    ios: { sound: 'default' },
+  };
+}
+
+function escapeHtml(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('\n', '<br>');
+}
+
+/** Call once, before the first render: notifee needs its background handler that early. */
+export function createNotifications(): Notifications {
+  let tapListener: TapListener | null = null;
+  // A tap that launches the app arrives before anything has subscribed.
+  let unhandledTap: Notification | undefined;
+
+  const handleEvent = ({ type, detail }: Event) => {
+    if (type !== EventType.PRESS) return;
+    if (tapListener) tapListener(detail.notification?.data ?? {});
+    else unhandledTap = detail.notification;
+  };
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(async (event) => handleEvent(event));
+
+  return {
+    canSchedule: true,
+    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
+    requestPermission: async () => toPermission(await notifee.requestPermission()),
+    openSettings: () => Linking.openSettings(),
+    clearAll: () => notifee.cancelAllNotifications(),
+
+    async display(channel, notification) {
+      await createChannel(channel);
+      await notifee.displayNotification(toNotifeeNotification(channel, notification));
+    },
+
+    async replaceScheduled(channel, notifications) {
+      await notifee.cancelTriggerNotifications();
+      await createChannel(channel);
+      for (const notification of notifications) {
+        if (notification.timestamp < Date.now() + MIN_SCHEDULE_DELAY_MS) continue;
+        await notifee.createTriggerNotification(toNotifeeNotification(channel, notification), {
+          type: TriggerType.TIMESTAMP,
+          timestamp: notification.timestamp,
+          // Fires in Doze mode, and needs no permission for exact alarms.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        });
+      }
+    },
+
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      if (unhandledTap) listener(unhandledTap.data ?? {});
+      unhandledTap = undefined;
+      return () => {
+        tapListener = null;
+      };
+    },
+  };
+}
