@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,32 +7,35 @@ import { makeStyles } from '@/shared/theme/makeStyles';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { SheetContext } from './SheetContext';
 import { Text } from './Text';
+import { useBackAction } from './useBackAction';
 
 interface HeaderBarProps {
   title: string;
+  /** Replaces the default, which goes back when the screen is not the first of its stack. */
   onBack?: () => void;
   right?: ReactNode;
-  /** For an iOS modal sheet, which starts below the status bar: a close button and no top inset. */
-  isSheet?: boolean;
 }
 
-/** The slim bar with a centred title that the navigator renders above most screens. */
-export function HeaderBar({ title, onBack, right, isSheet = false }: HeaderBarProps) {
+/** The slim bar with a centred title that screens render from their `title` prop. */
+export function HeaderBar({ title, onBack, right }: HeaderBarProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSheet = useContext(SheetContext);
+  const goBack = useBackAction(onBack);
 
   return (
     <View style={[styles.bar, { paddingTop: isSheet ? 0 : insets.top }]}>
       <View style={styles.row}>
         <View style={styles.side}>
-          {onBack && (
+          {goBack && (
             <IconButton
               icon={isSheet ? 'close' : 'chevron-back'}
               variant="filled"
               label={t(isSheet ? 'actions.close' : 'actions.back')}
-              onPress={onBack}
+              onPress={goBack}
             />
           )}
         </View>

@@ -11,12 +11,14 @@ import { radii, sizes, spacing } from '@/shared/theme/tokens';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useBackAction } from './useBackAction';
 
 interface HeaderBlockProps {
   title?: string;
   /** A small line above the title, such as a greeting. */
   overline?: string;
   subtitle?: string;
+  /** Replaces the default, which goes back when the screen is not the first of its stack. */
   onBack?: () => void;
   /** Controls at the end of the title row; use `IconButton` with `variant="onHeader"`. */
   right?: ReactNode;
@@ -41,6 +43,7 @@ export function HeaderBlock({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const goBack = useBackAction(onBack);
 
   return (
     <View style={[styles.block, { paddingTop: insets.top + spacing.lg }, overlap && styles.overlap]}>
@@ -49,8 +52,8 @@ export function HeaderBlock({
       <View style={[styles.circle, styles.smallCircle]} />
       <View style={styles.content}>
         <Row>
-          {onBack && (
-            <IconButton icon="chevron-back" variant="onHeader" label={t('actions.back')} onPress={onBack} />
+          {goBack && (
+            <IconButton icon="chevron-back" variant="onHeader" label={t('actions.back')} onPress={goBack} />
           )}
           <Stack gap="none" fill>
             {Boolean(overline) && (

@@ -6,11 +6,16 @@ import { makeStyles } from '@/shared/theme/makeStyles';
 import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
 
 import { Button, type ButtonProps } from './Button';
+import { HeaderBar } from './HeaderBar';
 import { PinnedFooter } from './PinnedFooter';
 import { useBottomInset } from './useBottomInset';
 
 export interface ScreenFrameProps {
-  /** A `HeaderBlock` that scrolls with the content. The route must hide the navigator's header. */
+  /** Shows the slim `HeaderBar`. */
+  title?: string;
+  headerRight?: ReactNode;
+  onBack?: () => void;
+  /** A `HeaderBlock` that scrolls with the content, in place of `title`. */
   header?: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
@@ -28,6 +33,9 @@ export function useContentBottomPadding({ footer, floatingAction }: ScreenFrameP
 
 /** The parts of `Screen` and `ListScreen` that do not scroll. */
 export function ScreenFrame({
+  title,
+  headerRight,
+  onBack,
   header,
   footer,
   floatingAction,
@@ -39,6 +47,7 @@ export function ScreenFrame({
 
   return (
     <View style={styles.screen}>
+      {title !== undefined && <HeaderBar title={title} right={headerRight} onBack={onBack} />}
       <View style={styles.body}>
         {children}
         {Boolean(header) && <View style={[styles.statusBarBackground, { height: insets.top }]} />}

@@ -51,3 +51,20 @@ export function parseDate(text: string): string | null {
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isValidDate(date) ? date : null;
 }
+
+export type DayPeriod = 'AM' | 'PM';
+
+/**
+ * Parses "9", "930", "9:30", "6.30 pm" or "18:30" to "HH:mm", or returns null.
+ * `defaultPeriod` applies to the hours 1 to 12 when the text names no period.
+ */
+export function parseTimeOfDay(text: string, defaultPeriod: DayPeriod): string | null {
+  const match = /^(\d{1,2})(?:[:.]?([0-5]\d))?(AM|PM)?$/.exec(normalizeIdentifier(text));
+  if (!match) return null;
+  const [, hourText, minutes = '00', period = defaultPeriod] = match;
+  const typedHour = Number(hourText);
+  if (typedHour > 23) return null;
+  const isTwelveHour = typedHour >= 1 && typedHour <= 12;
+  const hour = isTwelveHour ? (typedHour % 12) + (period === 'PM' ? 12 : 0) : typedHour;
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}

@@ -25,7 +25,6 @@ export default {
   states: {
     loading: 'Loading',
     saved: 'Saved',
-    slow: 'This is taking longer than usual.',
     errorTitle: 'This could not be loaded',
     offlineTitle: 'No internet',
     offlineMessage: 'Connect to the internet, then try again.',
@@ -56,6 +55,7 @@ export default {
     amount: 'Enter an amount up to ₹10 crore',
     positiveAmount: 'Enter an amount above ₹0',
     date: 'Enter a date as DD/MM/YYYY',
+    time: 'Enter a time like 9:30',
     mobile: 'Enter a 10-digit mobile number',
     email: 'Enter an e-mail like name@example.com',
   },
@@ -75,8 +75,6 @@ export default {
     nextMonth: 'Next month',
     previousYear: 'Previous year',
     nextYear: 'Next year',
-    hour: 'Hour',
-    minute: 'Minute',
   },
   units: {
     days_one: '{{count}} day',

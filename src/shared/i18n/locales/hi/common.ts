@@ -25,7 +25,6 @@ export default {
   states: {
     loading: 'लोड हो रहा है',
     saved: 'सेव हो गया',
-    slow: 'इसमें ज़्यादा समय लग रहा है।',
     errorTitle: 'जानकारी लोड नहीं हो पाई',
     offlineTitle: 'इंटरनेट नहीं है',
     offlineMessage: 'इंटरनेट चालू करके फिर कोशिश करें।',
@@ -56,6 +55,7 @@ export default {
     amount: '₹10 करोड़ तक की रकम लिखें',
     positiveAmount: '₹0 से ज़्यादा रकम लिखें',
     date: 'तारीख़ ऐसे लिखें: 26/01/2027',
+    time: 'समय ऐसे लिखें: 9:30',
     mobile: '10 अंकों का मोबाइल नंबर लिखें',
     email: 'ई-मेल ऐसे लिखें: name@example.com',
   },
@@ -75,8 +75,6 @@ export default {
     nextMonth: 'अगला महीना',
     previousYear: 'पिछला साल',
     nextYear: 'अगला साल',
-    hour: 'घंटा',
-    minute: 'मिनट',
   },
   units: {
     days_one: '{{count}} दिन',

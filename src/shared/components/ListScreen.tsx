@@ -1,0 +1,123 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/shared/theme/tokens';
+import { useIsWide } from '@/shared/theme/useIsWide';
+
+import { OfflineBanner } from './OfflineBanner';
+import type { QueryResult } from './queryResult';
+import { QueryState } from './QueryState';
+import { contentStyles, ScreenFrame, useContentBottomPadding, type ScreenFrameProps } from './ScreenFrame';
+import { Spinner } from './Spinner';
+import { TableHeader, TableRow, type TableColumn } from './Table';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface ListQueryResult<Item> extends QueryResult<{ items: readonly Item[] }> {
+  /** Requests the next page, if there is one. */
+  loadMore?: () => unknown;
+  isLoadingMore?: boolean;
+}
+
+export interface ListScreenProps<Item> extends ScreenFrameProps {
+  query: ListQueryResult<Item>;
+  /** Replaces the query's items, for a list that is filtered or sorted on the device. */
+  items?: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled: give a row that has state of its own a `key`. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Replaces `renderItem` on wide windows. */
+  table?: { columns: readonly TableColumn<Item>[]; onPressRow?: (item: Item) => void };
+  /** An `EmptyState`, shown only when the query succeeded with no items. */
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Replaces the default, which refetches `query`. */
+  onRefresh?: () => unknown;
+  /** Limits the content to the width of a form on wide windows. */
+  narrow?: boolean;
+  /** Content above the rows, such as search and filters. It stays mounted in every state. */
+  children?: ReactNode;
+  /** Content below the rows. */
+  listFooter?: ReactNode;
+}
+
+/** A page whose main content is a virtualised, paged list, with its loading, error and empty states. */
+export function ListScreen<Item>({
+  query,
+  items = query.currentData?.items ?? [],
+  getKey,
+  renderItem,
+  table,
+  empty,
+  skeleton,
+  onRefresh = query.refetch,
+  narrow = false,
+  children,
+  listFooter,
+  ...frame
+}: ListScreenProps<Item>) {
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = useContentBottomPadding(frame);
+  const activeTable = useIsWide() ? table : undefined;
+  const column = [contentStyles.column, narrow && contentStyles.narrow];
+
+  const renderRow = ({ item, index }: { item: Item; index: number }) => (
+    <View style={[column, !activeTable && styles.spaced]}>
+      {activeTable ? (
+        <TableRow
+          columns={activeTable.columns}
+          item={item}
+          isLast={index === items.length - 1}
+          onPress={activeTable.onPressRow}
+        />
+      ) : (
+        renderItem(item, index)
+      )}
+    </View>
+  );
+
+  return (
+    <ScreenFrame {...frame}>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderRow}
+        onEndReached={() => void query.loadMore?.()}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        maintainVisibleContentPosition={{ disabled: true }}
+        tabIndex={0}
+        ListHeaderComponent={
+          <>
+            {frame.header}
+            <View style={[column, contentStyles.stack]}>
+              <OfflineBanner />
+              {children}
+              <QueryState query={query} skeleton={skeleton}>
+                {() =>
+                  items.length === 0 ? (
+                    empty
+                  ) : (
+                    <View>{activeTable && <TableHeader columns={activeTable.columns} />}</View>
+                  )
+                }
+              </QueryState>
+            </View>
+          </>
+        }
+        ListFooterComponent={
+          <View style={[column, styles.footer, { paddingBottom }]}>
+            {query.isLoadingMore && <Spinner />}
+            {listFooter}
+          </View>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingTop: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { OfflineBanner } from '@/shared/components/OfflineBanner';
+import { contentStyles, ScreenFrame, type ScreenFrameProps } from '@/shared/components/ScreenFrame';
+import { Row } from '@/shared/components/Stack';
+import { spacing } from '@/shared/theme/tokens';
+
+import { confirmDiscard } from './confirmDiscard';
+import { KeyboardLayout } from './keyboard';
+import type { FormStatus } from './useAppForm';
+
+interface FormScreenProps extends Omit<ScreenFrameProps, 'footer' | 'floatingAction'> {
+  form: FormStatus;
+  /** "Save" by default. */
+  submitLabel?: string;
+  submitTone?: ButtonProps['tone'];
+  submitDisabled?: boolean;
+  /** Replaces `form.submit`, for a button that advances to the next step. */
+  onSubmitPress?: () => unknown;
+  /** A button before the submit button, such as "Back". */
+  secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Changing it scrolls back to the top, as a new step should. */
+  stepKey?: string | number;
+  children: ReactNode;
+}
+
+/** A page of fields above a pinned submit button. It stays clear of the keyboard and asks before discarding input. */
+export function FormScreen({
+  form,
+  submitLabel,
+  submitTone,
+  submitDisabled,
+  onSubmitPress = form.submit,
+  secondaryAction,
+  stepKey,
+  children,
+  ...frame
+}: FormScreenProps) {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
+
+  usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) => {
+    void confirmDiscard(t).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  const footer = (
+    <>
+      {form.submitError !== undefined && <Notice tone="danger" message={form.submitError} />}
+      <Row align="stretch">
+        {secondaryAction && <Button fill variant="tonal" disabled={form.isSubmitting} {...secondaryAction} />}
+        <Button
+          fill
+          label={submitLabel ?? t('actions.save')}
+          tone={submitTone}
+          disabled={submitDisabled}
+          loading={form.isSubmitting}
+          onPress={onSubmitPress}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <ScreenFrame {...frame}>
+      <KeyboardLayout key={stepKey} footer={footer}>
+        {frame.header}
+        <View
+          style={[
+            contentStyles.column,
+            contentStyles.narrow,
+            contentStyles.stack,
+            { paddingBottom: spacing.xxl },
+          ]}
+        >
+          <OfflineBanner />
+          {children}
+        </View>
+      </KeyboardLayout>
+    </ScreenFrame>
+  );
+}
