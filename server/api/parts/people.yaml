@@ -1,3 +1,413 @@
+paths:
+  /company:
+    get:
+      operationId: getCompany
+      tags: [Company]
+      summary: Get the selected company.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateCompany
+      tags: [Company]
+      summary: Change the company's details and settings.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CompanyUpdate' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /company/dismissed-setup-steps:
+    post:
+      operationId: dismissSetupStep
+      tags: [Company]
+      summary: Skip a step of the setup checklist.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SetupStepDismissal' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /offices:
+    get:
+      operationId: listOffices
+      tags: [Offices]
+      summary: List the offices in order of creation.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/OfficeList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createOffice
+      tags: [Offices]
+      summary: Add an office.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OfficeInput' } } }
+      responses:
+        '201': { description: The new record., content: { application/json: { schema: { $ref: '#/components/schemas/Office' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /offices/{id}:
+    patch:
+      operationId: updateOffice
+      tags: [Offices]
+      summary: Change an office.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OfficeUpdate' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Office' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteOffice
+      tags: [Offices]
+      summary: Delete an office. OFFICE_IN_USE has the params `count` and `names`.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /shifts:
+    get:
+      operationId: listShifts
+      tags: [Shifts]
+      summary: List the shifts in order of creation.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/ShiftList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createShift
+      tags: [Shifts]
+      summary: Add a shift of up to 16 hours.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ShiftInput' } } }
+      responses:
+        '201': { description: The new record., content: { application/json: { schema: { $ref: '#/components/schemas/Shift' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /shifts/{id}:
+    patch:
+      operationId: updateShift
+      tags: [Shifts]
+      summary: Change a shift from a date on.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ShiftUpdate' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Shift' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteShift
+      tags: [Shifts]
+      summary: Delete a shift. SHIFT_IN_USE has the params `count` and `names`.
+      x-roles: [owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /holidays:
+    get:
+      operationId: listHolidays
+      tags: [Holidays]
+      summary: List the holidays of one year or of all years.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: year, in: query, schema: { type: integer, minimum: 1900, maximum: 2100 } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/HolidayList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createHoliday
+      tags: [Holidays]
+      summary: Add a holiday.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HolidayInput' } } }
+      responses:
+        '201': { description: The new record., content: { application/json: { schema: { $ref: '#/components/schemas/Holiday' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /holidays/{id}:
+    patch:
+      operationId: updateHoliday
+      tags: [Holidays]
+      summary: Change a holiday.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HolidayUpdate' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Holiday' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteHoliday
+      tags: [Holidays]
+      summary: Delete a holiday.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /holiday-suggestions:
+    get:
+      operationId: listHolidaySuggestions
+      tags: [Holidays]
+      summary: List a year's national holidays that the company has not added. The year defaults to this one.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: year, in: query, schema: { type: integer, minimum: 1900, maximum: 2100 } }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/HolidaySuggestionList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /members:
+    get:
+      operationId: listMembers
+      tags: [Members]
+      summary: List the members in order of name, the owner included.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: search, in: query, description: Part of a name or a mobile number., schema: { type: string, maxLength: 100 } }
+        - { name: appRole, in: query, schema: { $ref: '#/components/schemas/AppRole' } }
+        - { name: department, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/MemberStatus' } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/MemberList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createMember
+      tags: [Members]
+      summary: Add a member and send the invite.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberInput' } } }
+      responses:
+        '201': { description: The new record., content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /member-counts:
+    get:
+      operationId: getMemberCounts
+      tags: [Members]
+      summary: Count the members for each value of each filter.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: search, in: query, description: Part of a name or a mobile number., schema: { type: string, maxLength: 100 } }
+        - { name: appRole, in: query, schema: { $ref: '#/components/schemas/AppRole' } }
+        - { name: department, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/MemberStatus' } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/MemberCounts' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /members/{id}:
+    get:
+      operationId: getMember
+      tags: [Members]
+      summary: Get a member with unmasked identifiers. Employees can get only themselves.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateMember
+      tags: [Members]
+      summary: Change a member.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberInput' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /member-preferences:
+    patch:
+      operationId: updateMemberPreferences
+      tags: [Members]
+      summary: Change the caller's language or hide their birthday.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberPreferences' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /members/{id}/deactivation:
+    post:
+      operationId: deactivateMember
+      tags: [Members]
+      summary: End a member's employment, or move a last working day that has not ended.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberDeactivation' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /members/{id}/reactivation:
+    post:
+      operationId: reactivateMember
+      tags: [Members]
+      summary: Open a new employment period.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberReactivation' } } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /members/{id}/invite:
+    get:
+      operationId: getMemberInvite
+      tags: [Members]
+      summary: Get the text of a member's invite.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/MemberInvite' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: sendMemberInvite
+      tags: [Members]
+      summary: Send the invite again.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/MemberInvite' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /members/{id}/salary-structures:
+    get:
+      operationId: listSalaryStructures
+      tags: [Members]
+      summary: List a member's salary history, latest first.
+      x-roles: [employee, hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/SalaryStructureList' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createSalaryStructure
+      tags: [Members]
+      summary: Set a member's salary from a date on.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SalaryStructureInput' } } }
+      responses:
+        '201': { description: The new record., content: { application/json: { schema: { $ref: '#/components/schemas/SalaryStructure' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /salary-structures/{id}:
+    delete:
+      operationId: deleteSalaryStructure
+      tags: [Members]
+      summary: Delete a salary structure that was entered by mistake.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /salary-split:
+    get:
+      operationId: getSalarySplit
+      tags: [Members]
+      summary: Propose components for a monthly salary.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: monthlyGross, in: query, required: true, schema: { $ref: '#/components/schemas/Paise' } }
+      responses:
+        '200': { description: The result., content: { application/json: { schema: { $ref: '#/components/schemas/SalarySplit' } } } }
+        default: { $ref: '#/components/responses/Problem' }
+
 errorCodes:
   OFFICE_IN_USE: 409
   SHIFT_IN_USE: 409
@@ -6,7 +416,7 @@ errorCodes:
   NOT_DEACTIVATED: 409
   INVITE_UNAVAILABLE: 409
 
-fieldErrorCodes: [SHIFT_TOO_LONG, BEFORE_JOINING, BEFORE_LAST_WORKING_DAY]
+fieldErrorCodes: [SHIFT_TOO_LONG, BEFORE_JOINING, BEFORE_LAST_WORKING_DAY, AFTER_LAST_WORKING_DAY, SIGNED_IN_ADDRESS]
 
 notificationKinds: [bankAccountChanged]
 
@@ -19,9 +429,10 @@ auditActions:
 
 schemas:
   StateCode:
-    description: ISO 3166-2:IN, with the codes before 2023 (CT, OR, TG, UT) accepted as input.
+    description: ISO 3166-2:IN.
     type: string
-    enum: [AN, AP, AR, AS, BR, CG, CH, DH, DL, GA, GJ, HP, HR, JH, JK, KA, KL, LA, LD, MH, ML, MN, MP, MZ, NL, OD, PB, PY, RJ, SK, TN, TR, TS, UK, UP, WB, CT, OR, TG, UT]
+    enum: [AN, AP, AR, AS, BR, CG, CH, DH, DL, GA, GJ, HP, HR, JH, JK, KA, KL, LA, LD, MH, ML, MN, MP, MZ, NL, OD, PB, PY, RJ, SK, TN, TR, TS, UK, UP, WB]
+  StateCodeInput: { type: string, maxLength: 5, description: 'A StateCode. The former codes CT, OR, TG and UT are accepted too.' }
   PlanStatus: { type: string, enum: [trial, active, expired] }
   LeaveYear: { type: string, enum: [calendar, financial], description: January to December or April to March. }
   SetupStep: { type: string, enum: [workingHours, staff, leave, holidays, payrollRules] }
@@ -55,7 +466,7 @@ schemas:
     required: [name, state, payrollDay, ownerName, office]
     properties:
       name: { type: string, maxLength: 100 }
-      state: { $ref: '#/components/schemas/StateCode' }
+      state: { $ref: '#/components/schemas/StateCodeInput' }
       payrollDay: { type: integer, minimum: 1, maximum: 28 }
       ownerName: { type: string, maxLength: 100 }
       office: { $ref: '#/components/schemas/OfficeInput' }
@@ -69,7 +480,7 @@ schemas:
     type: object
     properties:
       name: { type: string, maxLength: 100 }
-      state: { $ref: '#/components/schemas/StateCode' }
+      state: { $ref: '#/components/schemas/StateCodeInput' }
       payrollDay: { type: integer, minimum: 1, maximum: 28 }
       address: { type: string, maxLength: 300 }
       pan: { type: string, maxLength: 30 }
@@ -180,6 +591,12 @@ schemas:
     required: [items, nextCursor]
     properties:
       items: { type: array, items: { $ref: '#/components/schemas/Holiday' } }
+      nextCursor: { $ref: '#/components/schemas/NextCursor' }
+  HolidaySuggestionList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/components/schemas/HolidayInput' } }
       nextCursor: { $ref: '#/components/schemas/NextCursor' }
   MemberStatus: { type: string, enum: [invited, active, inactive] }
   AttendanceMode: { type: string, enum: [punch, manual] }

@@ -5,6 +5,6 @@ import (
 	"kaamkaaj/internal/jobs"
 )
 
-func listPeopleJobs(h *httpapi.Handlers, d Dependencies) []jobs.Periodic {
-	return nil
+func listPeopleJobs(h *httpapi.Handlers, _ Dependencies) []jobs.Periodic {
+	return []jobs.Periodic{{Name: "member:send-invites", Schedule: "@every 30s", Run: h.Members.SendQueuedInvites}}
 }

@@ -26,6 +26,6 @@ const OfficesExpression = `(
 // LoadOffices returns the company's offices in order of creation, without deleted ones. There is at least one.
 func (s *Service) LoadOffices(ctx context.Context, companyID uuid.UUID) ([]Office, error) {
 	var offices []Office
-	err := s.db.InCompany(ctx, companyID).Where("archived_at IS NULL").Order("id").Find(&offices).Error
+	err := s.queryOffices(ctx, companyID).Order("id").Find(&offices).Error
 	return offices, err
 }

@@ -7,10 +7,13 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
+	"kaamkaaj/api"
+	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/encryption"
+	"kaamkaaj/internal/live"
 )
 
 // Service reads and writes companies and their offices.
@@ -19,11 +22,12 @@ type Service struct {
 	clock   civil.Clock
 	keyring *encryption.Keyring
 	audit   *audit.Service
+	hub     *live.Hub
 }
 
 // NewService returns the company service.
-func NewService(db *database.DB, clock civil.Clock, keyring *encryption.Keyring, auditLog *audit.Service) *Service {
-	return &Service{db: db, clock: clock, keyring: keyring, audit: auditLog}
+func NewService(db *database.DB, clock civil.Clock, keyring *encryption.Keyring, auditLog *audit.Service, hub *live.Hub) *Service {
+	return &Service{db: db, clock: clock, keyring: keyring, audit: auditLog, hub: hub}
 }
 
 // Load returns a company, or NOT_FOUND.
@@ -32,6 +36,7 @@ func (s *Service) Load(ctx context.Context, companyID uuid.UUID) (Company, error
 }
 
 // LoadForUpdate is Load that also locks the row until the transaction in ctx ends.
+// Writes to offices, shifts and members take this lock, which puts them in sequence within a company.
 func (s *Service) LoadForUpdate(ctx context.Context, companyID uuid.UUID) (Company, error) {
 	query := s.db.Session(ctx).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id = ?", companyID)
 	return database.Take[Company](query, "company")
@@ -51,4 +56,9 @@ func (s *Service) SetPlanEnd(ctx context.Context, companyID uuid.UUID, planEndsA
 		company.PlanEndsAt = &planEndsAt
 		return company, s.db.Session(ctx).Select("plan_ends_at", "read_only_periods").Updates(&company).Error
 	})
+}
+
+func (s *Service) recordChange(ctx context.Context, actor access.Actor, change audit.Change) error {
+	s.hub.Publish(ctx, live.NewEvent(actor.CompanyID, live.ToEveryone(), api.LiveTopicCompany))
+	return s.audit.Record(ctx, actor, change)
 }

@@ -8,6 +8,7 @@ import (
 	"kaamkaaj/api"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/money"
 )
 
 // SalaryStructure is a member's monthly pay, in paise, from one date on.
@@ -61,9 +62,8 @@ func (s *Service) LoadSalaryStructures(ctx context.Context, companyID uuid.UUID,
 // SplitSalary proposes components for a monthly salary: half is basic, which meets the Labour Codes' 50% rule,
 // 40% of basic is HRA, and the rest is special allowance. Basic and HRA are whole rupees.
 func SplitSalary(monthlyGross int64) api.SalarySplit {
-	const paisePerRupee = 100
-	basicRupees := (monthlyGross/paisePerRupee + 1) / 2
-	basic, hra := basicRupees*paisePerRupee, basicRupees*2/5*paisePerRupee
+	basicRupees := (monthlyGross/money.Rupee + 1) / 2
+	basic, hra := basicRupees*money.Rupee, basicRupees*2/5*money.Rupee
 	return api.SalarySplit{Basic: basic, Hra: hra, Special: monthlyGross - basic - hra}
 }
 

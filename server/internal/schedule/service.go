@@ -6,10 +6,13 @@ import (
 	"github.com/google/uuid"
 
 	"kaamkaaj/api"
+	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/civil"
+	"kaamkaaj/internal/company"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/live"
 )
 
 // PayrollHistory tells which months are closed to schedule changes.
@@ -23,14 +26,16 @@ type Service struct {
 	// PayrollHistory is set at start-up, because payroll is a higher layer.
 	PayrollHistory PayrollHistory
 
-	db    *database.DB
-	clock civil.Clock
-	audit *audit.Service
+	db        *database.DB
+	clock     civil.Clock
+	audit     *audit.Service
+	hub       *live.Hub
+	companies *company.Service
 }
 
 // NewService returns the schedule service.
-func NewService(db *database.DB, clock civil.Clock, auditLog *audit.Service) *Service {
-	return &Service{db: db, clock: clock, audit: auditLog}
+func NewService(db *database.DB, clock civil.Clock, auditLog *audit.Service, hub *live.Hub, companies *company.Service) *Service {
+	return &Service{db: db, clock: clock, audit: auditLog, hub: hub, companies: companies}
 }
 
 // resolveEffectiveDate returns the date from which a change applies, or MONTH_FINALISED.
@@ -53,4 +58,10 @@ func (s *Service) resolveEffectiveDate(ctx context.Context, companyID uuid.UUID,
 	}
 	return 0, apperror.New(api.ErrorCodeMonthFinalised, "effective date %s is not after the finalised month %s", date, month).
 		WithParam("date", firstOpenDate.FormatIndian())
+}
+
+func (s *Service) recordChange(ctx context.Context, actor access.Actor, change audit.Change) error {
+	// Day statuses and counted leave days are derived from the schedule.
+	s.hub.Publish(ctx, live.NewEvent(actor.CompanyID, live.ToEveryone(), api.LiveTopicSchedule, api.LiveTopicAttendance, api.LiveTopicLeave))
+	return s.audit.Record(ctx, actor, change)
 }

@@ -1,0 +1,115 @@
+package member
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"kaamkaaj/api"
+	"kaamkaaj/internal/access"
+	"kaamkaaj/internal/audit"
+	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/optional"
+)
+
+// ListSalaryStructures returns a member's salary history, latest first. An employee gets NOT_FOUND for anyone else.
+func (s *Service) ListSalaryStructures(ctx context.Context, actor access.Actor, memberID uuid.UUID, page database.Page) (api.SalaryStructureList, error) {
+	if _, err := s.loadReadable(ctx, actor, memberID); err != nil {
+		return api.SalaryStructureList{}, err
+	}
+	query := s.deps.DB.InCompany(ctx, actor.CompanyID).Where("member_id = ?", memberID).Order("effective_from DESC")
+	structures, nextCursor, err := database.FindPage[SalaryStructure](query, page)
+	items := make([]api.SalaryStructure, len(structures))
+	for index, structure := range structures {
+		items[index] = presentSalary(structure)
+	}
+	return api.SalaryStructureList{Items: items, NextCursor: nextCursor}, err
+}
+
+// SetSalary stores a structure, replacing one with the same effective date. HR gets FORBIDDEN for themselves and the owner.
+func (s *Service) SetSalary(ctx context.Context, actor access.Actor, memberID uuid.UUID, input api.SalaryStructureInput) (api.SalaryStructure, error) {
+	return database.Transact(ctx, s.deps.DB, func(ctx context.Context) (api.SalaryStructure, error) {
+		_, member, err := s.loadEditable(ctx, actor, memberID)
+		if err != nil {
+			return api.SalaryStructure{}, err
+		}
+		structure, err := s.storeSalary(ctx, actor, &member, input)
+		if err != nil {
+			return api.SalaryStructure{}, err
+		}
+		return presentSalary(structure), s.storeMember(ctx, &member)
+	})
+}
+
+// DeleteSalaryStructure deletes one structure, so that the one before it continues. Finalised slips do not change.
+func (s *Service) DeleteSalaryStructure(ctx context.Context, actor access.Actor, structureID uuid.UUID) error {
+	return s.deps.DB.Transaction(ctx, func(ctx context.Context) error {
+		structure, err := database.Take[SalaryStructure](s.deps.DB.InCompany(ctx, actor.CompanyID).Where("id = ?", structureID), "salary structure")
+		if err != nil {
+			return err
+		}
+		_, member, err := s.loadEditable(ctx, actor, structure.MemberID)
+		if err != nil {
+			return err
+		}
+		if err := actor.CheckNotOwnRecord(member.ID); err != nil {
+			return err
+		}
+		if err := s.deps.DB.InCompany(ctx, actor.CompanyID).Delete(&structure).Error; err != nil {
+			return err
+		}
+		if err := s.storeMember(ctx, &member); err != nil {
+			return err
+		}
+		return s.deps.Audit.Record(ctx, actor, audit.Change{
+			Action: api.AuditActionSalaryDeleted, Target: structureID, MemberID: &member.ID, Before: structure.getAuditValues(),
+		})
+	})
+}
+
+func (s *Service) storeSalary(ctx context.Context, actor access.Actor, member *Member, input api.SalaryStructureInput) (SalaryStructure, error) {
+	if err := actor.CheckNotOwnRecord(member.ID); err != nil {
+		return SalaryStructure{}, err
+	}
+	histories, err := s.LoadSalaryStructures(ctx, member.CompanyID, []uuid.UUID{member.ID})
+	if err != nil {
+		return SalaryStructure{}, err
+	}
+	structure := buildSalary(member, input)
+	change := audit.Change{Action: api.AuditActionSalaryChanged, Target: structure.ID, MemberID: &member.ID, After: structure.getAuditValues()}
+	if previous, exists := histories[member.ID].GetStructure(structure.EffectiveFrom); exists {
+		change.Before = previous.getAuditValues()
+	}
+	// The owner's joining date is the day of sign-up, which says nothing about when their pay starts.
+	if !member.IsCounted && structure.EffectiveFrom < member.GetJoiningDate() {
+		member.Periods[0].From = structure.EffectiveFrom
+		if err := s.storePeriods(ctx, member); err != nil {
+			return SalaryStructure{}, err
+		}
+	}
+	sameDate := s.deps.DB.InCompany(ctx, member.CompanyID).Where("member_id = ? AND effective_from = ?", member.ID, structure.EffectiveFrom)
+	if err := sameDate.Delete(&SalaryStructure{}).Error; err != nil {
+		return SalaryStructure{}, err
+	}
+	if err := s.deps.DB.Session(ctx).Create(&structure).Error; err != nil {
+		return SalaryStructure{}, err
+	}
+	return structure, s.deps.Audit.Record(ctx, actor, change)
+}
+
+func buildSalary(member *Member, input api.SalaryStructureInput) SalaryStructure {
+	structure := SalaryStructure{
+		ID: database.NewID(), CompanyID: member.CompanyID, MemberID: member.ID, EffectiveFrom: member.GetJoiningDate(),
+		Basic: optional.Get(input.Basic), HRA: optional.Get(input.Hra), Special: optional.Get(input.Special),
+		OtherAllowances: optional.Get(input.OtherAllowances), MonthlyTDS: optional.Get(input.MonthlyTds), PFOptIn: optional.Get(input.PfOptIn),
+	}
+	optional.Assign(&structure.EffectiveFrom, input.EffectiveFrom)
+	return structure
+}
+
+func (s SalaryStructure) getAuditValues() audit.Values {
+	return audit.Values{
+		"effectiveFrom": s.EffectiveFrom, "basic": s.Basic, "hra": s.HRA, "special": s.Special,
+		"otherAllowances": s.OtherAllowances, "monthlyTds": s.MonthlyTDS, "pfOptIn": s.PFOptIn,
+	}
+}
