@@ -45,7 +45,7 @@ func (s *Service) CreateDefaultShift(ctx context.Context, companyID uuid.UUID, l
 	names := map[api.Language]string{api.LanguageEn: "General", api.LanguageHi: "सामान्य"}
 	_, err := s.insertShift(ctx, companyID, api.ShiftInput{
 		Name: names[language], Start: civil.NewTimeOfDay(9, 30), End: civil.NewTimeOfDay(18, 30),
-		GraceMin: new(10), WeekOffs: []int{int(time.Sunday)},
+		GraceMin: new(10), WeekOffs: &api.WeekOffs{int(time.Sunday)},
 	})
 	return err
 }
@@ -141,7 +141,7 @@ func (s *Service) loadShiftForUpdate(ctx context.Context, companyID, shiftID uui
 func (s *Service) insertShift(ctx context.Context, companyID uuid.UUID, input api.ShiftInput) (Terms, error) {
 	terms := Terms{
 		CompanyID: companyID, ShiftID: database.NewID(), EffectiveFrom: EarliestDate,
-		Name: input.Name, Start: input.Start, End: input.End, GraceMin: optional.Get(input.GraceMin), WeekOffs: input.WeekOffs,
+		Name: input.Name, Start: input.Start, End: input.End, GraceMin: optional.Get(input.GraceMin), WeekOffs: optional.Get(input.WeekOffs),
 	}
 	if err := terms.normalize(); err != nil {
 		return Terms{}, err
@@ -168,9 +168,7 @@ func applyShiftUpdate(terms Terms, update api.ShiftUpdate) Terms {
 	optional.Assign(&terms.Start, update.Start)
 	optional.Assign(&terms.End, update.End)
 	optional.Assign(&terms.GraceMin, update.GraceMin)
-	if update.WeekOffs != nil {
-		terms.WeekOffs = update.WeekOffs
-	}
+	optional.Assign(&terms.WeekOffs, update.WeekOffs)
 	return terms
 }
 
