@@ -33,6 +33,7 @@ func wireServices(d Dependencies) *httpapi.Handlers {
 	wireNotifications(h, d)
 	wirePeople(h, d)
 	wireLeave(h, d)
+	wireOnboarding(h, d)
 	wireAttendance(h, d)
 	wirePayroll(h, d)
 	wireFiles(h, d)
