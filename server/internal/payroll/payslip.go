@@ -91,7 +91,8 @@ type Employee struct {
 	JoinedOn     civil.Date `json:"joinedOn"`
 	// LastWorkingDay is set on a leaver's last slip.
 	LastWorkingDay *civil.Date           `json:"lastWorkingDay,omitempty"`
-	PaidByBank     bool                  `json:"paidByBank"`
+	PaymentMode    api.PaymentMode       `json:"paymentMode"`
+	UPIID          encryption.Ciphertext `json:"upiId,omitempty"`
 	BankAccount    encryption.Ciphertext `json:"bankAccount,omitempty"`
 	IFSC           string                `json:"ifsc,omitempty"`
 	PAN            encryption.Ciphertext `json:"pan,omitempty"`
@@ -129,6 +130,11 @@ type Pay struct {
 	AdvanceBalance   int64 `json:"advanceBalance,omitempty"`
 	IsAdvanceSkipped bool  `json:"isAdvanceSkipped,omitempty"`
 	IsTDSOverridden  bool  `json:"isTdsOverridden,omitempty"`
+}
+
+// GetEmployerContributions returns the employer's PF, EDLI and ESI for this slip.
+func (p *Pay) GetEmployerContributions() int64 {
+	return p.PF.EPS + p.PF.EmployerEPF + p.PF.EDLI + p.ESI.Employer
 }
 
 // Components are the parts of a salary.
