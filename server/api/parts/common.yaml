@@ -26,6 +26,12 @@ components:
       in: query
       description: Defaults to the caller.
       schema: { type: string, format: uuid }
+    SessionTransportHeader:
+      name: X-Session-Transport
+      in: header
+      description: With `cookie`, the refresh token travels in an HttpOnly cookie and not in the body.
+      schema: { $ref: '#/components/schemas/SessionTransport' }
+    RefreshCookie: { name: refreshToken, in: cookie, schema: { type: string, maxLength: 200 } }
 
   responses:
     Problem:

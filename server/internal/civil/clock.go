@@ -7,3 +7,6 @@ type Clock func() time.Time
 
 // Today returns the current business date.
 func (now Clock) Today() Date { return DateOf(now()) }
+
+// ParseInstant parses RFC 3339. It refuses years outside 1900 to 2100.
+func ParseInstant(text string) (time.Time, error) { return parseWithinYearRange(time.RFC3339, text) }

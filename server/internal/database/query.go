@@ -1,7 +1,9 @@
 package database
 
 import (
+	"database/sql/driver"
 	"errors"
+	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
@@ -23,4 +25,14 @@ func Take[T any](query *gorm.DB, resource string) (T, error) {
 func IsViolation(err error, constraintName string) bool {
 	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
 	return isPostgresError && postgresError.ConstraintName == constraintName
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable or shutting down.
+func IsUnavailable(err error) bool {
+	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
+		const operatorInterventionClass = "57"
+		return strings.HasPrefix(postgresError.Code, operatorInterventionClass)
+	}
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	return isConnectError || errors.Is(err, driver.ErrBadConn)
 }

@@ -2,17 +2,21 @@
 package httpapi
 
 import (
-	"context"
-
-	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/audit"
+	"kaamkaaj/internal/auth"
+	"kaamkaaj/internal/database"
 )
 
 //go:generate go tool oapi-codegen -config server.config.yaml ../../api/openapi.yaml
 
 // Handlers implements the generated interface. Each handler passes a validated request to a service.
 type Handlers struct {
+	DB *database.DB
+	// UsesTLS marks the refresh cookie as Secure.
+	UsesTLS bool
+
 	Audit *audit.Service
+	Auth *auth.Service
 	PeopleServices
 	CommunityServices
 	LeaveServices
@@ -24,11 +28,3 @@ type Handlers struct {
 }
 
 var _ StrictServerInterface = (*Handlers)(nil)
-
-type actorKey struct{}
-
-// getActor returns the caller that the authorization middleware admitted.
-func getActor(ctx context.Context) access.Actor {
-	actor, _ := ctx.Value(actorKey{}).(access.Actor)
-	return actor
-}
