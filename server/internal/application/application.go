@@ -2,11 +2,17 @@
 package application
 
 import (
+	"io/fs"
 	"log/slog"
+	"strings"
 
+	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/redis/go-redis/v9"
 
 	"kaamkaaj/internal/audit"
+	"kaamkaaj/internal/auth"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/encryption"
@@ -26,12 +32,46 @@ type Dependencies struct {
 	Limiter   ratelimit.Limiter
 	// PublicURL is the address at which users open the web app.
 	PublicURL string
+	Auth      auth.Config
+	// IsAllowedOrigin admits a browser origin other than the server's own.
+	IsAllowedOrigin func(origin string) bool
+	TrustedProxies  []string
+	// WebApp is the exported web build, or nil.
+	WebApp fs.FS
+}
+
+// Application is one copy of the server.
+type Application struct {
+	Services *httpapi.Handlers
+	Router   *gin.Engine
+	Metrics  *prometheus.Registry
+	logger   *slog.Logger
+}
+
+// New wires the services and the router. It starts nothing.
+func New(d Dependencies) (*Application, error) {
+	services := wireServices(d)
+	metrics := prometheus.NewRegistry()
+	metrics.MustRegister(
+		collectors.NewGoCollector(),
+		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
+		collectors.NewDBStatsCollector(d.DB.Pool(), "kaamkaaj"),
+	)
+	router, err := httpapi.NewRouter(services, httpapi.RouterOptions{
+		Logger: d.Logger, Metrics: metrics, TrustedProxies: d.TrustedProxies, IsAllowedOrigin: d.IsAllowedOrigin, WebApp: d.WebApp,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &Application{Services: services, Router: router, Metrics: metrics, logger: d.Logger}, nil
 }
 
 func wireServices(d Dependencies) *httpapi.Handlers {
-	h := &httpapi.Handlers{Audit: audit.NewService(d.DB, d.Clock)}
+	h := &httpapi.Handlers{DB: d.DB, UsesTLS: strings.HasPrefix(d.PublicURL, "https:"), Audit: audit.NewService(d.DB, d.Clock)}
 	wireNotifications(h, d)
 	wirePeople(h, d)
+	h.Auth = auth.NewService(d.Auth, d.DB, d.Clock, h.Members, d.Messenger, d.Limiter)
+	h.Members.SessionRevoker = h.Auth
 	wireLeave(h, d)
 	wireOnboarding(h, d)
 	wireAttendance(h, d)
