@@ -42,6 +42,7 @@ func (e *Environment) NewDependencies(db *database.DB, redisClient *redis.Client
 		Messenger:       &messaging.Messenger{SMS: &e.Outbox, Mail: &e.Outbox},
 		Limiter:         unlimited{},
 		Auth:            auth.Config{TokenSecret: []byte(TokenSecret), CodeHashCost: bcrypt.MinCost},
+		Jobs:            application.JobOptions{IsSchedulePaused: e.Clock.IsFrozen},
 		PublicURL:       "http://localhost:8081",
 		IsAllowedOrigin: func(string) bool { return true },
 	}

@@ -47,7 +47,7 @@ func WithRateLimits(dependencies *application.Dependencies) {
 	dependencies.Limiter = ratelimit.NewCounters(dependencies.DB)
 }
 
-// NewServer returns a server on an empty database. Its background work does not run until StartBackground.
+// NewServer returns a server on an empty database. Its jobs do not run until StartJobs.
 func NewServer(t testing.TB, options ...Option) *Server {
 	return NewServerOn(t, CreateDatabase(t), options...)
 }
@@ -85,21 +85,26 @@ func (s *Server) NewCopy() *Server {
 	return &serverCopy
 }
 
-// StartBackground runs the live-event relay and the jobs until the test ends.
-func (s *Server) StartBackground() {
+// StartJobs runs the job worker until the test ends.
+func (s *Server) StartJobs() {
+	s.runUntilCleanup(func(ctx context.Context) { assert.NoError(s.T, s.RunJobs(ctx)) })
+}
+
+func (s *Server) runUntilCleanup(run func(ctx context.Context)) {
 	ctx, cancel := context.WithCancel(context.Background())
 	var running sync.WaitGroup
-	running.Go(func() { assert.NoError(s.T, s.RunBackground(ctx)) })
+	running.Go(func() { run(ctx) })
 	s.T.Cleanup(func() {
 		cancel()
 		running.Wait()
 	})
 }
 
-// Listen serves on a loopback port until the test ends, and returns the server's URL.
+// Listen serves on a loopback port and relays live events until the test ends. It returns the server's URL.
 func (s *Server) Listen() string {
 	listener := httptest.NewServer(s.Router)
 	s.T.Cleanup(listener.Close)
+	s.runUntilCleanup(s.Services.Live.Run)
 	return listener.URL
 }
 

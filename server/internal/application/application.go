@@ -38,14 +38,15 @@ type Dependencies struct {
 	TrustedProxies  []string
 	// WebApp is the exported web build, or nil.
 	WebApp fs.FS
+	Jobs   JobOptions
 }
 
 // Application is one copy of the server.
 type Application struct {
-	Services *httpapi.Handlers
-	Router   *gin.Engine
-	Metrics  *prometheus.Registry
-	logger   *slog.Logger
+	Services     *httpapi.Handlers
+	Router       *gin.Engine
+	Metrics      *prometheus.Registry
+	dependencies Dependencies
 }
 
 // New wires the services and the router. It starts nothing.
@@ -63,14 +64,14 @@ func New(d Dependencies) (*Application, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Application{Services: services, Router: router, Metrics: metrics, logger: d.Logger}, nil
+	return &Application{Services: services, Router: router, Metrics: metrics, dependencies: d}, nil
 }
 
 func wireServices(d Dependencies) *httpapi.Handlers {
 	h := &httpapi.Handlers{DB: d.DB, UsesTLS: strings.HasPrefix(d.PublicURL, "https:"), Audit: audit.NewService(d.DB, d.Clock)}
 	wireNotifications(h, d)
 	wirePeople(h, d)
-	h.Auth = auth.NewService(d.Auth, d.DB, d.Clock, h.Members, d.Messenger, d.Limiter)
+	h.Auth = auth.NewService(d.Auth, d.DB, d.Clock, h.Members, h.Live, d.Messenger, d.Limiter)
 	h.Members.SessionRevoker = h.Auth
 	wireLeave(h, d)
 	wireOnboarding(h, d)

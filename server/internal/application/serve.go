@@ -34,14 +34,17 @@ func (a *Application) Run(ctx context.Context, listener net.Listener) error {
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, listener, compress(a.Router)) })
-	group.Go(func() error { return a.RunBackground(ctx) })
+	group.Go(func() error { return a.RunJobs(ctx) })
+	group.Go(func() error {
+		a.Services.Live.Run(ctx)
+		return nil
+	})
 	return group.Wait()
 }
 
-// RunBackground relays live events between server copies until ctx ends.
-func (a *Application) RunBackground(ctx context.Context) error {
-	a.Services.Live.Run(ctx)
-	return nil
+// RunJobs delivers notifications and runs the periodic jobs until ctx ends.
+func (a *Application) RunJobs(ctx context.Context) error {
+	return newJobRunner(a.Services, a.dependencies, a.dependencies.Jobs).Run(ctx)
 }
 
 // ServeMetrics serves the Prometheus metrics on listener until ctx ends.
@@ -57,7 +60,7 @@ func (a *Application) serveHTTP(ctx context.Context, listener net.Listener, hand
 		WriteTimeout:      transferTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+		ErrorLog:          slog.NewLogLogger(a.dependencies.Logger.Handler(), slog.LevelWarn),
 	}
 	failure := make(chan error, 1)
 	go func() { failure <- server.Serve(listener) }()

@@ -26,8 +26,6 @@ type Identity struct {
 	Actor         access.Actor
 	IsDeactivated bool
 	IsPlanExpired bool
-	// TokenExpiresAt is on real time.
-	TokenExpiresAt time.Time
 }
 
 const identityQuery = `
@@ -70,9 +68,8 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Identit
 		Actor: access.Actor{
 			UserID: row.UserID, SessionID: claims.SessionID, MemberID: row.MemberID, CompanyID: row.CompanyID, Role: row.AppRole,
 		},
-		IsDeactivated:  hasAccessEnded(row.AccessEndsAt, now),
-		IsPlanExpired:  row.MemberID != uuid.Nil && plan.GetPlanStatus(now) == api.PlanStatusExpired,
-		TokenExpiresAt: claims.ExpiresAt.Time,
+		IsDeactivated: hasAccessEnded(row.AccessEndsAt, now),
+		IsPlanExpired: row.MemberID != uuid.Nil && plan.GetPlanStatus(now) == api.PlanStatusExpired,
 	}, nil
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/live"
 	"kaamkaaj/internal/member"
 	"kaamkaaj/internal/messaging"
 	"kaamkaaj/internal/ratelimit"
@@ -27,6 +28,7 @@ type Service struct {
 	db        *database.DB
 	clock     civil.Clock
 	members   *member.Service
+	hub       *live.Hub
 	messenger *messaging.Messenger
 	limiter   ratelimit.Limiter
 }
@@ -34,9 +36,9 @@ type Service struct {
 // NewService returns the auth service.
 func NewService(
 	config Config, db *database.DB, clock civil.Clock,
-	members *member.Service, messenger *messaging.Messenger, limiter ratelimit.Limiter,
+	members *member.Service, hub *live.Hub, messenger *messaging.Messenger, limiter ratelimit.Limiter,
 ) *Service {
-	return &Service{config: config, db: db, clock: clock, members: members, messenger: messenger, limiter: limiter}
+	return &Service{config: config, db: db, clock: clock, members: members, hub: hub, messenger: messenger, limiter: limiter}
 }
 
 // DeleteExpired removes the codes and sessions that can no longer be used.

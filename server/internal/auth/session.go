@@ -70,7 +70,17 @@ func (s *Service) SignOut(ctx context.Context, tokenText string) error {
 	if err != nil {
 		return err
 	}
-	return s.db.Session(ctx).Delete(&session{ID: token.SessionID}).Error
+	memberships, err := s.loadMemberships(ctx, token.UserID)
+	if err != nil {
+		return err
+	}
+	if err := s.db.Session(ctx).Delete(&session{ID: token.SessionID}).Error; err != nil {
+		return err
+	}
+	for _, membership := range memberships {
+		s.hub.RecheckAccess(ctx, membership.CompanyID, membership.MemberID)
+	}
+	return nil
 }
 
 // RevokeSessions ends the sessions in which the user with address acts as memberID.

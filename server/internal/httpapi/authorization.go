@@ -41,6 +41,20 @@ func authorizeRequest(authService *auth.Service) gin.HandlerFunc {
 	}
 }
 
+// socketOperation declares the access of the live-update socket, which OpenAPI cannot describe.
+var socketOperation = &Operation{
+	Roles:             []string{string(api.AppRoleEmployee), string(api.AppRoleHr), string(api.AppRoleOwner)},
+	AllowsExpiredPlan: true,
+}
+
+func (h *Handlers) authorizeSocket(ctx context.Context, accessToken string) (access.Actor, error) {
+	identity, err := h.Auth.Authenticate(ctx, accessToken)
+	if err != nil {
+		return access.Actor{}, err
+	}
+	return identity.Actor, checkAccess(socketOperation, identity)
+}
+
 func checkAccess(operation *Operation, identity auth.Identity) error {
 	switch {
 	case slices.Contains(operation.Roles, RoleUser):

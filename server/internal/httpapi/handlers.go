@@ -16,7 +16,7 @@ type Handlers struct {
 	UsesTLS bool
 
 	Audit *audit.Service
-	Auth *auth.Service
+	Auth  *auth.Service
 	PeopleServices
 	CommunityServices
 	LeaveServices

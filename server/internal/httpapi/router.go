@@ -9,6 +9,8 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/prometheus/client_golang/prometheus"
+
+	"kaamkaaj/internal/live"
 )
 
 // RouterOptions holds what the router needs besides the services.
@@ -39,6 +41,7 @@ func NewRouter(h *Handlers, options RouterOptions) (*gin.Engine, error) {
 	)
 	engine.Match([]string{http.MethodGet, http.MethodHead}, "/healthz", reportHealth)
 	engine.GET("/readyz", h.reportReadiness)
+	engine.GET(BasePath+"/live", gin.WrapH(live.NewEndpoint(h.Live, h.authorizeSocket, options.IsAllowedOrigin)))
 	engine.NoRoute(serveWebApp(options.WebApp))
 
 	operations := engine.Group(BasePath, limitRequest, authorizeRequest(h.Auth), validateRequest)
