@@ -5,7 +5,7 @@ import _ "embed"
 
 //go:generate go tool oapi-codegen -config models.config.yaml openapi.yaml
 
-// Contract is the text of openapi.yaml.
+// ContractYAML is the text of openapi.yaml.
 //
 //go:embed openapi.yaml
-var Contract []byte
+var ContractYAML []byte

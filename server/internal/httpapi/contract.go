@@ -50,7 +50,7 @@ var GetContract = sync.OnceValue(func() *Contract {
 })
 
 func parseContract() (*Contract, error) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Contract)
+	document, err := openapi3.NewLoader().LoadFromData(api.ContractYAML)
 	if err != nil {
 		return nil, err
 	}
