@@ -13,6 +13,7 @@ import (
 
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/auth"
+	"kaamkaaj/internal/backup"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/encryption"
@@ -39,6 +40,8 @@ type Dependencies struct {
 	// WebApp is the exported web build, or nil.
 	WebApp fs.FS
 	Jobs   JobOptions
+	// Backups is nil where no backups are taken.
+	Backups *backup.Service
 }
 
 // Application is one copy of the server.
@@ -58,6 +61,10 @@ func New(d Dependencies) (*Application, error) {
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 		collectors.NewDBStatsCollector(d.DB.Pool(), "kaamkaaj"),
 	)
+	if d.Backups != nil {
+		options := prometheus.GaugeOpts{Name: "kaamkaaj_backup_age_seconds", Help: "Age of the newest backup."}
+		metrics.MustRegister(prometheus.NewGaugeFunc(options, d.Backups.GetAgeSeconds))
+	}
 	router, err := httpapi.NewRouter(services, httpapi.RouterOptions{
 		Logger: d.Logger, Metrics: metrics, TrustedProxies: d.TrustedProxies, IsAllowedOrigin: d.IsAllowedOrigin, WebApp: d.WebApp,
 	})
