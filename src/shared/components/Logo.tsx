@@ -1,32 +1,23 @@
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { lightTheme } from '@/shared/theme/themes';
 
 const { colors, accents } = lightTheme;
 
-/** The brand mark: a K whose arms form a tick, under the headline stroke of Devanagari. Matches assets/icon.svg. */
+/** The brand mark, the letter क with a tick, as in assets/source/logo.svg. */
 export function Logo({ size = 64 }: { size?: number }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 96 96">
         <Rect width={96} height={96} rx={24} fill={colors.primary} />
-        <Path
-          d="M22 27h28M36 27v44M52 56l15 15"
-          stroke={colors.onHeader}
-          strokeWidth={9}
-          strokeLinecap="round"
-          fill="none"
-        />
-        <Path
-          d="M36 47l12 11 25-29"
-          stroke={accents.warning}
-          strokeWidth={9}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          fill="none"
-        />
-        <Circle cx={36} cy={47} r={4.5} fill={accents.warning} />
+        <G fill="none" strokeWidth={7} strokeLinecap="round" strokeLinejoin="round">
+          <Path
+            d="M20 25h56M46 25v47M46 54c-7 7-23 7-23-4.5S39 37 46 47c6-6 14-7 19-4"
+            stroke={colors.onHeader}
+          />
+          <Path d="M58 63l6 7 12-16" stroke={accents.warning} />
+        </G>
       </Svg>
     </View>
   );
