@@ -1,7 +1,10 @@
 package pdftext
 
 import (
+	"cmp"
 	"fmt"
+	"io"
+	"slices"
 
 	"github.com/jung-kurt/gofpdf"
 )
@@ -11,45 +14,71 @@ const (
 	invisibleTextMode = 3
 )
 
-// NewDocument returns an A4 document without pages, measured in points, on which paragraphs can be drawn.
-func NewDocument() *gofpdf.Fpdf {
+// Document is a PDF on which paragraphs can be drawn. Text always lies above its other content.
+type Document struct {
+	*gofpdf.Fpdf
+	glyphs []pageGlyph
+}
+
+// pageGlyph is a glyph whose x and y are measured from the top left corner of its page.
+type pageGlyph struct {
+	positionedGlyph
+	pageNumber int
+	color      Color
+}
+
+// NewDocument returns an A4 document without pages, measured in points.
+func NewDocument() *Document {
 	pdf := gofpdf.New(gofpdf.OrientationPortrait, gofpdf.UnitPoint, gofpdf.PageSizeA4, "")
 	pdf.SetAutoPageBreak(false, 0)
 	// gofpdf writes into the font's bytes, so each document needs its own copy.
 	pdf.AddUTF8FontFromBytes(textLayerFamily, "", regularFont.mustRead())
 	pdf.SetFont(textLayerFamily, "", 0)
-	return pdf
+	return &Document{Fpdf: pdf}
 }
 
-// Draw draws the paragraph on the current page of a document from NewDocument.
-// left and top are the corner of the box that it was wrapped to. It changes the fill colour.
-func (p Paragraph) Draw(pdf *gofpdf.Fpdf, left, top float64) {
-	_, pageHeight := pdf.GetPageSize()
-	pdf.SetFillColor(p.style.Color.Red, p.style.Color.Green, p.style.Color.Blue)
-	pdf.SetFontSize(p.style.Size)
-	for index, current := range p.lines {
+// DrawParagraph draws on the current page. left and top are the corner of the box that paragraph was wrapped to.
+func (d *Document) DrawParagraph(paragraph Paragraph, left, top float64) {
+	d.SetFontSize(paragraph.style.Size)
+	for index, current := range paragraph.lines {
 		x := left
-		if p.style.IsRightAligned {
-			x += p.maxWidth - current.width
+		if paragraph.style.IsRightAligned {
+			x += paragraph.maxWidth - current.width
 		}
-		baseline := top + (float64(index)*lineHeight+baselineOffset)*p.style.Size
+		baseline := top + (float64(index)*lineHeight+baselineOffset)*paragraph.style.Size
 
-		current.drawTextLayer(pdf, x, baseline)
+		d.drawTextLayer(current, x, baseline)
 		for _, glyph := range current.glyphs {
-			pdf.RawWriteStr(fmt.Sprintf("q %.5[1]f 0 0 %.5[1]f %.2[2]f %.2[3]f cm", glyph.scale, x+glyph.x, pageHeight-baseline-glyph.y))
-			pdf.RawWriteStr(glyph.outline)
-			pdf.RawWriteStr("f Q")
+			glyph.x, glyph.y = x+glyph.x, baseline+glyph.y
+			d.glyphs = append(d.glyphs, pageGlyph{glyph, d.PageNo(), paragraph.style.Color})
 		}
 	}
+}
+
+// Output writes the finished document.
+func (d *Document) Output(output io.Writer) error {
+	// Compression finds only nearby repeats, so drawing equal outlines together shrinks the file severalfold.
+	slices.SortStableFunc(d.glyphs, func(a, b pageGlyph) int { return cmp.Compare(a.outline, b.outline) })
+	_, pageHeight := d.GetPageSize()
+	for _, glyph := range d.glyphs {
+		d.SetPage(glyph.pageNumber)
+		d.SetFillColor(glyph.color.Red, glyph.color.Green, glyph.color.Blue)
+		d.RawWriteStr(fmt.Sprintf("q %.5[1]f 0 0 %.5[1]f %.2[2]f %.2[3]f cm", glyph.scale, glyph.x, pageHeight-glyph.y))
+		d.RawWriteStr(glyph.outline)
+		d.RawWriteStr("f Q")
+	}
+	// gofpdf ends the document at the current page.
+	d.SetPage(d.PageCount())
+	return d.Fpdf.Output(output)
 }
 
 // drawTextLayer writes the line invisibly, stretched so that a selection covers the shaped glyphs.
-func (l line) drawTextLayer(pdf *gofpdf.Fpdf, x, baseline float64) {
-	unshapedWidth := pdf.GetStringWidth(l.text)
+func (d *Document) drawTextLayer(source line, x, baseline float64) {
+	unshapedWidth := d.GetStringWidth(source.text)
 	if unshapedWidth == 0 {
 		return
 	}
-	pdf.SetTextRenderingMode(invisibleTextMode)
-	pdf.RawWriteStr(fmt.Sprintf("%.2f Tz", 100*l.width/unshapedWidth))
-	pdf.Text(x, baseline, l.text)
+	d.SetTextRenderingMode(invisibleTextMode)
+	d.RawWriteStr(fmt.Sprintf("%.2f Tz", 100*source.width/unshapedWidth))
+	d.Text(x, baseline, source.text)
 }

@@ -14,7 +14,7 @@ type glyphKey struct {
 }
 
 // getOutline returns a glyph as PDF path operators in font units, or "" for a blank glyph.
-// Every use of a glyph is thus the same bytes, which the page's compression stores almost for free.
+// Every use of a glyph is thus the same bytes, whatever its size and position.
 func (t *Typesetter) getOutline(face *font.Face, id font.GID) string {
 	key := glyphKey{face, id}
 	path, isCached := t.outlines[key]

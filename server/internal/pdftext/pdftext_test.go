@@ -78,7 +78,7 @@ func TestDrawnTextIsAlsoInTheTextLayer(t *testing.T) {
 	pdf := NewDocument()
 	pdf.SetCompression(false)
 	pdf.AddPage()
-	NewTypesetter().LayOut("कि", bodyStyle, 100).Draw(pdf, 10, 10)
+	pdf.DrawParagraph(NewTypesetter().LayOut("कि", bodyStyle, 100), 10, 10)
 
 	var output bytes.Buffer
 	require.NoError(t, pdf.Output(&output))
@@ -90,7 +90,7 @@ func TestAnyTextCanBeDrawn(t *testing.T) {
 	pdf := NewDocument()
 	pdf.AddPage()
 	rapid.Check(t, func(t *rapid.T) {
-		typesetter.LayOut(rapid.String().Draw(t, "text"), bodyStyle, 40).Draw(pdf, 10, 10)
+		pdf.DrawParagraph(typesetter.LayOut(rapid.String().Draw(t, "text"), bodyStyle, 40), 10, 10)
 	})
 	assert.NoError(t, pdf.Output(io.Discard))
 }
