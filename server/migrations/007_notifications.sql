@@ -20,9 +20,16 @@ CREATE INDEX notifications_push_pending ON notifications (id) WHERE push_pending
 CREATE TABLE notification_settings (
     member_id        uuid PRIMARY KEY,
     company_id       uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
-    muted_categories jsonb NOT NULL DEFAULT '[]',
-    push_token       text UNIQUE,
+    muted_categories jsonb NOT NULL,
     FOREIGN KEY (company_id, member_id) REFERENCES members (company_id, id) ON DELETE CASCADE
 );
 
 CREATE INDEX notification_settings_by_company ON notification_settings (company_id);
+
+-- A token follows its session, so pushes stop at sign-out and move with a company switch.
+CREATE TABLE push_tokens (
+    token      text PRIMARY KEY,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE
+);
+
+CREATE INDEX push_tokens_by_session ON push_tokens (session_id);

@@ -11,6 +11,10 @@ import (
 
 const pendingBatchSize = 1000
 
+const pushTokensColumn = `(
+	SELECT json_agg(token) FROM push_tokens JOIN sessions ON sessions.id = session_id
+	WHERE sessions.member_id = notifications.member_id) AS push_tokens`
+
 // GetRecordedSignal returns a channel that yields after this server copy commits notifications.
 func (s *Service) GetRecordedSignal() <-chan struct{} { return s.recorded }
 
@@ -31,7 +35,8 @@ func (s *Service) Deliver(ctx context.Context, gateway PushGateway, id uuid.UUID
 			return err
 		}
 		var rows []recipientRow
-		err := s.queryWithRecipients(ctx).Where("notifications.id = ? AND push_pending", id).Find(&rows).Error
+		err := s.queryWithRecipients(ctx).Select(recipientColumns+", "+pushTokensColumn).
+			Where("notifications.id = ? AND push_pending", id).Find(&rows).Error
 		if err != nil {
 			return err
 		}
@@ -85,9 +90,7 @@ func groupIntoPushes(rows []recipientRow) []*Push {
 			pushes = append(pushes, push)
 		}
 		push.MemberIDs = append(push.MemberIDs, row.MemberID)
-		if row.PushToken != nil {
-			push.Tokens = append(push.Tokens, *row.PushToken)
-		}
+		push.Tokens = append(push.Tokens, row.PushTokens...)
 	}
 	return pushes
 }

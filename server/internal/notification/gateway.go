@@ -14,7 +14,7 @@ type Push struct {
 	CompanyID    uuid.UUID
 	MemberIDs    []uuid.UUID
 	Notification api.Notification
-	// Tokens holds the registered device token of each recipient who has one.
+	// Tokens holds the tokens of the devices on which the recipients are signed in.
 	Tokens []string
 }
 

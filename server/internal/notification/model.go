@@ -44,7 +44,6 @@ type Settings struct {
 	MemberID        uuid.UUID `gorm:"primaryKey"`
 	CompanyID       uuid.UUID
 	MutedCategories []api.NotificationCategory `gorm:"serializer:json"`
-	PushToken       *string
 }
 
 // TableName implements schema.Tabler.
@@ -55,13 +54,15 @@ type recipientRow struct {
 	Notification
 	Language        api.Language
 	MutedCategories []api.NotificationCategory `gorm:"serializer:json"`
-	PushToken       *string
+	PushTokens      []string                   `gorm:"serializer:json"`
 }
 
-// queryWithRecipients selects the columns of recipientRow.
+const recipientColumns = "notifications.*, members.language, settings.muted_categories"
+
+// queryWithRecipients selects the columns of recipientRow, except PushTokens.
 func (s *Service) queryWithRecipients(ctx context.Context) *gorm.DB {
 	return s.db.Session(ctx).Table("notifications").
-		Select("notifications.*, members.language, settings.muted_categories, settings.push_token").
+		Select(recipientColumns).
 		Joins("JOIN members ON members.id = notifications.member_id").
 		Joins("LEFT JOIN notification_settings AS settings ON settings.member_id = notifications.member_id")
 }

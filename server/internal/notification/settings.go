@@ -22,29 +22,19 @@ func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, input 
 	slices.Sort(input.MutedCategories)
 	settings := newSettings(actor)
 	settings.MutedCategories = slices.Compact(input.MutedCategories)
-	return api.NotificationSettings{MutedCategories: settings.MutedCategories}, s.upsertSettings(ctx, settings, "muted_categories")
+	err := s.db.Session(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&settings).Error
+	return api.NotificationSettings{MutedCategories: settings.MutedCategories}, err
 }
 
-// RegisterToken assigns a device's token to the actor, and takes it from whoever used that device before.
+// RegisterToken assigns a device's token to the actor's session, and takes it from whoever used that device before.
 func (s *Service) RegisterToken(ctx context.Context, actor access.Actor, token string) error {
-	return s.db.Transaction(ctx, func(ctx context.Context) error {
-		if err := s.db.Lock(ctx, "push-token:"+token); err != nil {
-			return err
-		}
-		if err := s.db.Session(ctx).Model(&Settings{}).Where("push_token = ?", token).Update("push_token", nil).Error; err != nil {
-			return err
-		}
-		settings := newSettings(actor)
-		settings.PushToken = &token
-		return s.upsertSettings(ctx, settings, "push_token")
-	})
+	return s.db.Session(ctx).Exec(`
+		WITH replaced AS (DELETE FROM push_tokens WHERE session_id = @sessionID AND token <> @token)
+		INSERT INTO push_tokens (token, session_id) VALUES (@token, @sessionID)
+		ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id`,
+		map[string]any{"token": token, "sessionID": actor.SessionID}).Error
 }
 
 func newSettings(actor access.Actor) Settings {
 	return Settings{MemberID: actor.MemberID, CompanyID: actor.CompanyID, MutedCategories: []api.NotificationCategory{}}
-}
-
-func (s *Service) upsertSettings(ctx context.Context, settings Settings, column string) error {
-	onConflict := clause.OnConflict{Columns: []clause.Column{{Name: "member_id"}}, DoUpdates: clause.AssignmentColumns([]string{column})}
-	return s.db.Session(ctx).Clauses(onConflict).Create(&settings).Error
 }

@@ -1,7 +1,6 @@
 package notification
 
 import (
-	"fmt"
 	"strings"
 
 	"kaamkaaj/api"
@@ -49,8 +48,6 @@ var hindiWordings = map[api.NotificationKind]wording{
 	api.NotificationKindMessage:             {title: "{title}", body: "{comment}"},
 }
 
-var hindiMonthNames = [...]string{"जनवरी", "फ़रवरी", "मार्च", "अप्रैल", "मई", "जून", "जुलाई", "अगस्त", "सितंबर", "अक्टूबर", "नवंबर", "दिसंबर"}
-
 // renderText returns the title and body of a notification in language.
 func renderText(kind api.NotificationKind, params Params, language api.Language) (title, body string) {
 	template := englishWordings[kind]
@@ -66,7 +63,7 @@ func renderText(kind api.NotificationKind, params Params, language api.Language)
 		"{comment}", params.Comment,
 		"{period}", formatPeriod(params.From, params.To),
 		"{date}", params.Date.FormatIndian(),
-		"{month}", formatMonth(params.Month, language),
+		"{month}", params.Month.FormatName(string(language)),
 	)
 	return replacer.Replace(template.title), strings.TrimSpace(replacer.Replace(template.body))
 }
@@ -76,12 +73,4 @@ func formatPeriod(from, to civil.Date) string {
 		return from.FormatIndian()
 	}
 	return from.FormatIndian() + " – " + to.FormatIndian()
-}
-
-func formatMonth(month civil.Month, language api.Language) string {
-	name := month.MonthOfYear().String()
-	if language == api.LanguageHi {
-		name = hindiMonthNames[month.MonthOfYear()-1]
-	}
-	return fmt.Sprintf("%s %d", name, month.Year())
 }
