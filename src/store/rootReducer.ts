@@ -1,0 +1,13 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { api } from './api';
+import { connectionSlice } from './connectionSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+
+export const rootReducer = combineSlices(api, connectionSlice, sessionSlice, settingsSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** Written to the device after every change and restored before the first render. */
+export const PERSISTED_SLICES = ['session', 'settings'] satisfies (keyof RootState)[];
