@@ -6,7 +6,6 @@ import { createApiError, type ApiError } from './apiError';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 interface HttpClientOptions {
-  /** The server's origin; empty when it serves the web app itself. */
   serverUrl: string;
   /** Asks the server to keep the refresh token in a cookie. */
   usesCookie: boolean;

@@ -9,6 +9,8 @@ import type { SessionState } from './sessionSlice';
 export interface Services {
   adapters: Adapters;
   httpClient: AxiosInstance;
+  /** The server's origin, such as https://hr.example.com. */
+  serverUrl: string;
   /** Outside the Redux state, so that the access token stays in memory only. */
   credentials: { accessToken: string | null; pendingRefresh: Promise<void> | null };
 }

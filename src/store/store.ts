@@ -26,6 +26,7 @@ export function createStore({ adapters, serverUrl, deviceLanguage, transport }: 
   const services: Services = {
     adapters,
     httpClient: createHttpClient({ serverUrl, usesCookie: adapters.refreshTokenStorage.usesCookie, transport }),
+    serverUrl,
     credentials: { accessToken: null, pendingRefresh: null },
   };
   const preloadedState: Partial<RootState> = {

@@ -12,6 +12,7 @@ export default {
     VALIDATION_FAILED: 'Some details are not right. Please check them.',
     SMS_UNAVAILABLE: 'We cannot send SMS codes here. Sign in with your e-mail instead.',
     RATE_LIMITED: 'Too many tries. Please wait a while and try again.',
+    INVALID_OTP: 'This code did not work. Please ask for a new one.',
     INTERNAL: 'Something went wrong on our side. Please try again.',
     DELIVERY_FAILED: 'We could not send the message. Please try again.',
     UNAVAILABLE: 'Kaamkaaj is not reachable right now. Please try again shortly.',

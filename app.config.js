@@ -1,0 +1,74 @@
+const path = require('node:path');
+
+const BRAND_COLOR = '#05264A';
+const LOCATION_PROMPTS = {
+  en: 'Kaamkaaj reads your location when you punch, to check that you are at your workplace, and when you set an office on the map.',
+  hi: 'कामकाज हाज़िरी लगाते समय यह देखने के लिए कि आप काम की जगह पर हैं, और नक्शे पर ऑफ़िस चुनते समय आपकी लोकेशन लेता है।',
+};
+
+/** @returns {import('expo/config').ExpoConfig} */
+module.exports = ({ projectRoot }) => {
+  // Relative to the project root, because dev/ is a second project root with the same configuration.
+  const resolveAsset = (name) => `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
+  const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+  const applicationId = process.env.APPLICATION_ID ?? 'app.kaamkaaj';
+
+  return {
+    name: 'Kaamkaaj',
+    slug: 'kaamkaaj',
+    scheme: 'kaamkaaj',
+    version: require('./package.json').version,
+    userInterfaceStyle: 'automatic',
+    icon: resolveAsset('icon.png'),
+    locales: {
+      en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS.en } },
+      hi: {
+        ios: { CFBundleDisplayName: 'कामकाज', NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS.hi },
+        android: { app_name: 'कामकाज' },
+      },
+    },
+    ios: {
+      bundleIdentifier: applicationId,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: applicationId,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: resolveAsset('adaptive-icon.png'),
+        monochromeImage: resolveAsset('adaptive-icon-monochrome.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+      permissions: ['android.permission.POST_NOTIFICATIONS'],
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    web: { favicon: resolveAsset('favicon.png'), themeColor: BRAND_COLOR, output: 'single' },
+    extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+    plugins: [
+      ['expo-splash-screen', { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: BRAND_COLOR }],
+      ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PROMPTS.en,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+      [
+        'expo-build-properties',
+        // notifee ships its Android library as a local Maven repository.
+        { android: { extraMavenRepos: [path.join(__dirname, 'node_modules/@notifee/react-native/android/libs')] } },
+      ],
+    ],
+  };
+};

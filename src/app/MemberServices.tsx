@@ -1,0 +1,7 @@
+/**
+ * Components without UI that run while a company is selected.
+ * They are inside the navigation container, and remount when the member changes.
+ */
+export function MemberServices() {
+  return <></>;
+}
