@@ -1,10 +1,26 @@
+const fs = require('node:fs/promises');
 const path = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
 
 const BRAND_COLOR = '#05264A';
 const LOCATION_PROMPTS = {
   en: 'Kaamkaaj reads your location when you punch, to check that you are at your workplace, and when you set an office on the map.',
   hi: 'कामकाज हाज़िरी लगाते समय यह देखने के लिए कि आप काम की जगह पर हैं, और नक्शे पर ऑफ़िस चुनते समय आपकी लोकेशन लेता है।',
 };
+
+/** Adds the `notification_icon` drawable that notifee shows in Android's status bar. */
+const withNotificationIcon = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const resourceDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res');
+      await fs.cp(
+        path.join(__dirname, 'assets/notification-icon.png'),
+        path.join(resourceDirectory, 'drawable-xxxhdpi/notification_icon.png'),
+      );
+      return modConfig;
+    },
+  ]);
 
 /** @returns {import('expo/config').ExpoConfig} */
 module.exports = ({ projectRoot }) => {
@@ -46,11 +62,13 @@ module.exports = ({ projectRoot }) => {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+'android.permission.SCHEDULE_EXACT_ALARM',
       ],
     },
     web: { favicon: resolveAsset('favicon.png'), themeColor: BRAND_COLOR, output: 'single' },
     extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
     plugins: [
+ withNotificationIcon,
       ['expo-splash-screen', { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: BRAND_COLOR }],
       ['expo-localization', { supportedLocales: ['en', 'hi'] }],
       [

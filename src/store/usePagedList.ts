@@ -24,33 +24,31 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
   }),
 });
 
+/** Keeps the first page's other fields, such as counts. */
+function mergePages(pages: Page[] | undefined): Page | undefined {
+  const lastPage = pages?.at(-1);
+  if (!pages || !lastPage) return undefined;
+  return { ...pages[0], items: pages.flatMap((page) => page.items), nextCursor: lastPage.nextCursor };
+}
+
 /**
  * Pages through any `{items, nextCursor}` endpoint, such as `api.endpoints.listMembers`.
- * The result has a query's fields; `data` is the items of all loaded pages.
+ * The result is a query for `ListScreen`, whose `currentData.items` holds all loaded pages.
  */
 export function usePagedList<Endpoint extends ListEndpoint>(
   endpoint: Endpoint,
   args: Omit<Endpoint['Types']['QueryArg'], 'cursor'> | typeof skipToken,
 ) {
-  type EndpointPage = Endpoint['Types']['ResultType'];
-
   const query = useListPagesInfiniteQuery(args === skipToken ? skipToken : { endpointName: endpoint.name, args });
-  // While new arguments load, the previous items stay. If they fail to load, only the error shows.
-  const pages = (query.isError ? query.currentData : query.data)?.pages as EndpointPage[] | undefined;
-  const data = useMemo(() => pages?.flatMap((page) => page.items) as EndpointPage['items'] | undefined, [pages]);
+  const pages = query.currentData?.pages;
+  const currentData = useMemo(() => mergePages(pages), [pages]);
 
   return {
-    data,
-    /** For the fields that a list has beside its items, such as counts. */
-    firstPage: pages?.[0],
+    currentData: currentData as Endpoint['Types']['ResultType'] | undefined,
     error: query.error,
-    isError: query.isError,
-    isLoading: query.isLoading,
     isFetching: query.isFetching,
     isLoadingMore: query.isFetchingNextPage,
-    hasMore: query.hasNextPage,
     refetch: query.refetch,
-    /** Safe to pass as `onEndReached`. */
     loadMore: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },

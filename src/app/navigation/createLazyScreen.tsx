@@ -1,6 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
 import { createElement, lazy, Suspense, useReducer, type ComponentType } from 'react';
+import { Platform } from 'react-native';
 
+import { SheetContext } from '@/shared/components/SheetContext';
 import { Spinner } from '@/shared/components/Spinner';
 import { Stack } from '@/shared/components/Stack';
 import type { RouteDefinition, RouteName, ScreenProps } from '@/shared/navigation/routes';
@@ -16,7 +18,8 @@ const loadingFallback = (
 );
 
 /** Returns a screen that loads its module on first render, inside an error boundary of its own. */
-export function createLazyScreen(load: RouteDefinition<RouteName>['load']): ComponentType<Props> {
+export function createLazyScreen({ load, presentation }: RouteDefinition<RouteName>): ComponentType<Props> {
+  const isSheet = presentation === 'modal' && Platform.OS === 'ios';
   let component = lazy(load);
   // React.lazy caches a rejection, such as a failed download in a browser, so a retry needs a new one.
   const resetComponent = () => {
@@ -34,7 +37,7 @@ export function createLazyScreen(load: RouteDefinition<RouteName>['load']): Comp
 
     return (
       <ErrorBoundary onRetry={retryLoad} onBack={hasPreviousScreen ? props.navigation.goBack : undefined}>
-        <Suspense fallback={loadingFallback}>{createElement(component, props)}</Suspense>
+        <SheetContext value={isSheet}><Suspense fallback={loadingFallback}>{createElement(component, props)}</Suspense></SheetContext>
       </ErrorBoundary>
     );
   };

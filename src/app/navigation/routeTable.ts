@@ -42,7 +42,7 @@ export const ROUTES = FEATURES.flatMap(({ routes, tabRoots }) =>
     ...definition,
     name,
     tabRoots,
-    component: createLazyScreen(definition.load),
+    component: createLazyScreen(definition),
   })),
 );
 

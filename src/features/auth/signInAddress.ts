@@ -13,5 +13,5 @@ export function parseSignInAddress(text: string): SignInAddress | null {
 /** Keeps enough of the address for its owner to notice a typing mistake. */
 export function maskSignInAddress(address: SignInAddress): string {
   if ('mobile' in address) return `+91 ${address.mobile.slice(0, 2)}••• •${address.mobile.slice(-4)}`;
-  return address.email.replace(/^(.{1,2}?)[^@]*@/, '$1•••@');
+  return address.email.replace(/^([^@]{1,2})[^@]*@/, '$1•••@');
 }

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  welcome: {
+    language: 'Language',
+    tagline: 'Attendance, leave and salary for your whole team',
+    createTitle: 'Create your company',
+    createMessage: 'Free for 14 days, no card needed. First, confirm your number or e-mail.',
+    address: 'Mobile number or e-mail',
+    addressHint: 'We will send you a 6-digit code.',
+    addressInvalid: 'Enter a 10-digit mobile number or an e-mail',
+    sendCode: 'Send code',
+    newBusiness: 'Run a business? Try it free for 14 days.',
+    haveAccount: 'Already part of a company?',
+    signIn: 'Sign in',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to',
+    label: '6-digit code',
+    incomplete: 'Enter all 6 digits.',
+    verify: 'Verify',
+    resendIn_one: 'You can ask for a new code in {{count}} second',
+    resendIn_other: 'You can ask for a new code in {{count}} seconds',
+    resend: 'Resend code',
+    resent: 'A new code is on its way',
+    changeAddress: 'Change number or e-mail',
+    refusals: {
+      wrong: 'That code is not right. Check it and try again.',
+      expired: 'That code has expired. Ask for a new one.',
+      tooManyAttempts: 'Too many wrong tries. Ask for a new code.',
+    },
+  },
+  companies: {
+    title: 'Choose a company',
+    current: 'Current',
+    accessEnded: 'Access ended',
+    emptyTitle: 'You are not in a company yet',
+    emptyMessage: 'Ask your employer to add your mobile number or e-mail, or create your own company.',
+    checkAgain: 'Check again',
+    signOut: 'Sign out',
+  },
+  createCompany: 'Create company',
+};
