@@ -3,6 +3,7 @@ const path = require('node:path');
 const { withDangerousMod } = require('expo/config-plugins');
 
 const BRAND_COLOR = '#05264A';
+const ICON_COLOR = '#2164B6';
 const LOCATION_PROMPTS = {
   en: 'Kaamkaaj reads your location when you punch, to check that you are at your workplace, and when you set an office on the map.',
   hi: 'कामकाज हाज़िरी लगाते समय यह देखने के लिए कि आप काम की जगह पर हैं, और नक्शे पर ऑफ़िस चुनते समय आपकी लोकेशन लेता है।',
@@ -55,7 +56,7 @@ module.exports = ({ projectRoot }) => {
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
         monochromeImage: resolveAsset('adaptive-icon-monochrome.png'),
-        backgroundColor: BRAND_COLOR,
+        backgroundColor: ICON_COLOR,
       },
       permissions: ['android.permission.POST_NOTIFICATIONS'],
       blockedPermissions: [
@@ -66,7 +67,7 @@ module.exports = ({ projectRoot }) => {
       ],
     },
     web: { favicon: resolveAsset('favicon.png'), themeColor: BRAND_COLOR, output: 'single' },
-    extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+    extra: { hasAndroidMapKey: Boolean(googleMapsApiKey) },
     plugins: [
  withNotificationIcon,
       ['expo-splash-screen', { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: BRAND_COLOR }],

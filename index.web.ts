@@ -3,4 +3,6 @@ import { registerRootComponent } from 'expo';
 import { createWebAdapters } from '@/adapters/web/createWebAdapters';
 import { createApp } from '@/app/createApp';
 
-registerRootComponent(createApp({ adapters: createWebAdapters(), serverUrl: location.origin }));
+const serverUrl = location.origin;
+
+registerRootComponent(createApp({ adapters: createWebAdapters(serverUrl), serverUrl }));

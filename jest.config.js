@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'color',
+  'yaml',
 ];
 
 const createProject = (platform) => ({

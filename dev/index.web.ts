@@ -7,4 +7,4 @@ import { getServerUrl } from './getServerUrl';
 
 const serverUrl = getServerUrl(location.hostname);
 
-registerRootComponent(createDevApp(createWebAdapters(), serverUrl));
+registerRootComponent(createDevApp(createWebAdapters(serverUrl), serverUrl));

@@ -1,7 +1,11 @@
 import type { DeviceStatus } from './deviceStatus';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
+import type { LiveSocket } from './liveSocket';
 import type { LocationReader } from './location';
+import type { Notifications } from './notifications';
+import type { Printing } from './printing';
+import type { PushGateway } from './pushGateway';
 import type { KeyValueStorage, RefreshTokenStorage } from './storage';
 import type { TextSharing } from './textSharing';
 
@@ -11,7 +15,12 @@ export interface Adapters {
   files: Files;
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
+  liveSocket: LiveSocket;
   location: LocationReader;
+  notifications: Notifications;
+  printing: Printing;
+  /** Replaces the gateway that goes through the server. */
+  pushGateway?: PushGateway;
   refreshTokenStorage: RefreshTokenStorage;
   textSharing: TextSharing;
 }

@@ -1,7 +1,9 @@
+import { LiveUpdates } from '@/features/notifications/components/LiveUpdates';
+
 /**
  * Components without UI that run while a company is selected.
  * They are inside the navigation container, and remount when the member changes.
  */
 export function MemberServices() {
-  return <></>;
+  return <><LiveUpdates /></>;
 }

@@ -3,6 +3,7 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { isApiError, type ApiError } from './apiError';
 import { writeFailedOffline } from './connectionSlice';
 import { sendRequest } from './sendRequest';
+import type { SessionDispatch } from './services';
 
 /** What a generated endpoint's `query` returns. */
 export interface RequestArgs {
@@ -23,7 +24,8 @@ const axiosBaseQuery: BaseQueryFn<RequestArgs, unknown, ApiError> = async (
   { dispatch, signal, type },
 ) => {
   try {
-    const { data } = await dispatch(sendRequest({ url, method, params, headers, data: body, signal }));
+    const request = sendRequest({ url, method, params, headers, data: body, signal });
+    const { data } = await (dispatch as SessionDispatch)(request);
     return { data };
   } catch (error) {
     if (!isApiError(error)) throw error;

@@ -1,4 +1,4 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
 import type { Adapters } from '@/adapters/adapters';
@@ -17,3 +17,5 @@ export interface Services {
 
 /** A thunk that reads only the session. The store's own type depends on these, so they cannot use it. */
 export type SessionThunk<Result> = ThunkAction<Result, { session: SessionState }, Services, UnknownAction>;
+
+export type SessionDispatch = ThunkDispatch<{ session: SessionState }, Services, UnknownAction>;

@@ -6,7 +6,7 @@ import type { FileContent, PickedFile } from '@/adapters/files';
 import { useAppDispatch } from './hooks';
 import { sendRequest } from './sendRequest';
 
-const TRANSFER_TIMEOUT_MS = 120_000;
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 
 /** Reads the name from a Content-Disposition header, in the RFC 5987 form or the plain one. */
 export function parseFileName(contentDisposition: string): string {
@@ -22,7 +22,10 @@ export function useFileTransfer() {
   const [isTransferring, setIsTransferring] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
 
-  const updateProgress = (event: AxiosProgressEvent) => setProgress(event.progress ?? null);
+  function updateProgress(event: AxiosProgressEvent, estimatedByteCount?: number) {
+    const estimate = estimatedByteCount ? Math.min(event.loaded / estimatedByteCount, 0.99) : null;
+    setProgress(event.progress ?? estimate);
+  }
 
   async function transferFile<Data>(config: AxiosRequestConfig) {
     setIsTransferring(true);
@@ -32,13 +35,16 @@ export function useFileTransfer() {
     );
   }
 
-  /** Resolves to a value for the `files` adapter's saveFile or shareFile. */
-  async function downloadFile(url: string, params?: object): Promise<FileContent> {
+  /**
+   * Resolves to a value for the `files` adapter's saveFile or shareFile.
+   * `estimatedByteCount` drives the progress of a response that has no Content-Length.
+   */
+  async function downloadFile(url: string, params?: object, estimatedByteCount?: number): Promise<FileContent> {
     const { data, headers } = await transferFile<ArrayBuffer>({
       url,
       params,
       responseType: 'arraybuffer',
-      onDownloadProgress: updateProgress,
+      onDownloadProgress: (event) => updateProgress(event, estimatedByteCount),
     });
     return {
       name: parseFileName(String(headers['content-disposition'])),

@@ -1,6 +1,9 @@
 import type { Adapters } from '@/adapters/adapters';
 import type { KeyValueStorage, RefreshTokenStorage } from '@/adapters/storage';
 
+import { FakeLiveSocket } from './fakeLiveSocket';
+import { FakeNotifications } from './fakeNotifications';
+
 export const OFFICE_POSITION = { lat: 12.9716, lng: 77.5946, accuracyM: 10, mocked: false };
 
 export function createMemoryStorage(): KeyValueStorage {
@@ -62,10 +65,14 @@ export function createFakeAdapters({ connection, foreground }: FakeDevice = crea
     },
     haptics: { play: jest.fn() },
     keyValueStorage: createMemoryStorage(),
+    liveSocket: new FakeLiveSocket(),
     location: {
       readLocation: jest.fn().mockResolvedValue({ status: 'located', position: OFFICE_POSITION }),
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
+    notifications: new FakeNotifications(),
+    printing: {
+ createPdf: jest.fn(async ({ name }) => ({ name, mimeType: 'application/pdf', bytes: new Uint8Array() })) },
     refreshTokenStorage: createMemoryTokenStorage(),
     textSharing: { shareText: jest.fn().mockResolvedValue('shared') },
   };

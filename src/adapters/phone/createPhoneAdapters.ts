@@ -1,8 +1,11 @@
 import type { Adapters } from '../adapters';
+import { createLiveSocket } from '../liveSocket';
 import { createDeviceStatus } from './deviceStatus';
 import { files } from './files';
 import { haptics } from './haptics';
 import { location } from './location';
+import { createNotifications } from './notifications';
+import { printing } from './printing';
 import { createKeyValueStorage, refreshTokenStorage } from './storage';
 import { textSharing } from './textSharing';
 
@@ -12,7 +15,10 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
     files,
     haptics,
     keyValueStorage: createKeyValueStorage(),
+    liveSocket: createLiveSocket(serverUrl),
     location,
+    notifications: createNotifications(),
+    printing,
     refreshTokenStorage,
     textSharing,
   };
