@@ -16,6 +16,7 @@ import (
 	"github.com/alicebob/miniredis/v2"
 	"github.com/redis/go-redis/v9"
 
+	"kaamkaaj/dev/demo"
 	"kaamkaaj/dev/devdb"
 	"kaamkaaj/dev/fake"
 	"kaamkaaj/internal/application"
@@ -68,7 +69,13 @@ func run(ctx context.Context) error {
 		return err
 	}
 	registerDevRoutes(app.Router, environment)
-	_ = shouldSeed
+	if *shouldSeed {
+		if err := demo.SeedIfEmpty(ctx, app.Services, &environment.Clock); err != nil {
+			return fmt.Errorf("seed the demo company: %w", err)
+		}
+		fmt.Printf("Test logins: owner %s, HR %s, employee %s. Codes appear in this log.\n",
+			demo.OwnerMobile, demo.HRMobile, demo.EmployeeMobile)
+	}
 	listener, err := net.Listen("tcp", net.JoinHostPort(*host, cmp.Or(os.Getenv("PORT"), "8080")))
 	if err != nil {
 		return err
