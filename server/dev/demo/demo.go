@@ -11,7 +11,9 @@ import (
 	"kaamkaaj/api"
 	"kaamkaaj/dev/fake"
 	"kaamkaaj/internal/access"
+	"kaamkaaj/internal/attendance"
 	"kaamkaaj/internal/civil"
+	"kaamkaaj/internal/company"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/httpapi"
 )
@@ -30,7 +32,9 @@ type seeder struct {
 	start, today civil.Date
 	owner        access.Actor
 	// staff is in the order of profiles.
-	staff []access.Actor
+	staff   []access.Actor
+	offices []company.Office
+	punches []attendance.Punch
 }
 
 // SeedIfEmpty adds the demo company in one transaction, unless the database has a user.

@@ -8,6 +8,7 @@ import (
 
 	"kaamkaaj/api"
 	"kaamkaaj/internal/access"
+	"kaamkaaj/internal/attendance"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/schedule"
 )
@@ -27,6 +28,9 @@ func (s *seeder) replayHistory(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if s.offices, err = s.Companies.LoadOffices(ctx, s.owner.CompanyID); err != nil {
+		return err
+	}
 	for index, actor := range s.staff {
 		record, err := s.Members.Load(ctx, actor.CompanyID, actor.MemberID)
 		if err != nil {
@@ -43,7 +47,7 @@ func (s *seeder) replayHistory(ctx context.Context) error {
 			}
 		}
 	}
-	return nil
+	return s.DB.Session(ctx).Create(s.punches).Error
 }
 
 func (s *seeder) replayDay(ctx context.Context, index int, date civil.Date, shift schedule.Terms) error {
@@ -64,25 +68,26 @@ func (s *seeder) replayDay(ctx context.Context, index int, date civil.Date, shif
 	if index == outsideIndex && date.Weekday() == time.Thursday && s.today-date < 21 {
 		lat += 0.018
 	}
-	if err := s.createPunch(ctx, actor, api.PunchTypeIn, arrival, lat); err != nil {
-		return err
-	}
-	return s.createPunch(ctx, actor, api.PunchTypeOut, shift.GetEnd(date).Add(s.drawMinutes(0, 35)), officeLat+0.0002)
+	s.addPunch(actor, api.PunchTypeIn, arrival, lat)
+	s.addPunch(actor, api.PunchTypeOut, shift.GetEnd(date).Add(s.drawMinutes(0, 35)), officeLat+0.0002)
+	return nil
 }
 
 func (s *seeder) drawMinutes(minimum, maximum int) time.Duration {
 	return time.Duration(minimum+s.random.IntN(maximum-minimum)) * time.Minute
 }
 
-func (s *seeder) createPunch(ctx context.Context, actor access.Actor, punchType api.PunchType, at time.Time, lat float64) error {
+// addPunch collects a punch for one batch insert; thousands of service calls would slow the first start.
+func (s *seeder) addPunch(actor access.Actor, punchType api.PunchType, at time.Time, lat float64) {
 	if at.After(s.now) {
-		return nil
+		return
 	}
-	s.clock.Freeze(at)
-	_, err := s.Attendance.CreatePunch(ctx, actor, api.PunchInput{
-		ID: uuid.New(), Type: punchType, DeviceAt: at, Lat: &lat, Lng: new(officeLng), AccuracyM: new(12.0),
+	reading := attendance.Reading{Lat: lat, Lng: officeLng, AccuracyM: new(12.0)}
+	placement, flags := attendance.PlaceReading(reading, api.LocationPolicyAnyOffice, uuid.Nil, s.offices)
+	s.punches = append(s.punches, attendance.Punch{
+		ID: uuid.New(), CompanyID: actor.CompanyID, MemberID: actor.MemberID, Sequence: len(s.punches) + 1,
+		PunchEvent: attendance.PunchEvent{Type: punchType, At: at, Flags: flags}, DeviceAt: at, Placement: placement,
 	})
-	return err
 }
 
 func (s *seeder) markDay(ctx context.Context, actor access.Actor, date civil.Date, isAbsent bool) error {
