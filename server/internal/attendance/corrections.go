@@ -14,6 +14,7 @@ import (
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/leave"
 	"kaamkaaj/internal/member"
+	"kaamkaaj/internal/optional"
 	"kaamkaaj/internal/textinput"
 )
 
@@ -27,7 +28,7 @@ func (s *Service) CorrectDays(ctx context.Context, actor access.Actor, batch api
 	if err := validateCorrections(batch.Items); err != nil {
 		return err
 	}
-	reason := cleanOptionalText(batch.Reason)
+	reason := textinput.CleanLine(optional.Get(batch.Reason))
 	return s.runManagerWrite(ctx, actor, func(ctx context.Context) error {
 		membersByID, records, err := s.loadCorrectionTargets(ctx, actor.CompanyID, batch.Items)
 		if err != nil {
@@ -154,7 +155,7 @@ func (s *Service) loadCorrectionTargets(ctx context.Context, companyID uuid.UUID
 	for index := range members {
 		membersByID[members[index].ID] = &members[index]
 	}
-	records, err := s.loadSnapshot(ctx, companyID, listMemberIDs(members), from, to)
+	records, err := s.loadSnapshot(ctx, companyID, member.GetIDs(members), from, to)
 	return membersByID, records, err
 }
 
@@ -201,16 +202,9 @@ func checkCorrectable(actor access.Actor, person *member.Member, date civil.Date
 // describeChange returns the audit entry for replacing the override of input.
 func describeChange(action api.AuditAction, memberID uuid.UUID, input DayInput, override *Override, records *snapshot) audit.Change {
 	describeDay := func(day Day) audit.Values {
-		return audit.Values{"date": day.Date, "status": toNullable(day.Status), "workedMin": day.WorkedMin}
+		return audit.Values{"date": day.Date, "status": optional.OmitZero(day.Status), "workedMin": day.WorkedMin}
 	}
 	before := describeDay(EvaluateDay(input, records.now))
 	input.Override = override
 	return audit.Change{Action: action, Target: memberID, MemberID: &memberID, Before: before, After: describeDay(EvaluateDay(input, records.now))}
-}
-
-func cleanOptionalText(text *string) string {
-	if text == nil {
-		return ""
-	}
-	return textinput.CleanLine(*text)
 }

@@ -9,6 +9,7 @@ import (
 	"kaamkaaj/api"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/member"
+	"kaamkaaj/internal/optional"
 )
 
 // memberDay is a day with the member whom it belongs to.
@@ -61,12 +62,12 @@ func presentDay(records *snapshot, day memberDay) api.AttendanceDay {
 		MemberID:        day.member.ID,
 		MemberName:      day.member.Name,
 		Date:            day.Date,
-		Status:          toNullable(day.Status),
+		Status:          optional.OmitZero(day.Status),
 		Category:        day.GetCategory(),
 		WorkedMin:       day.WorkedMin,
 		LateMin:         day.LateMin,
-		InAt:            toNullable(day.InAt.UTC()),
-		OutAt:           toNullable(day.OutAt.UTC()),
+		InAt:            optional.OmitZero(day.InAt.UTC()),
+		OutAt:           optional.OmitZero(day.OutAt.UTC()),
 		Flagged:         day.IsFlagged,
 		FlagReasons:     day.Flags.ListReasons(),
 		Punches:         []api.Punch{},
@@ -75,7 +76,7 @@ func presentDay(records *snapshot, day memberDay) api.AttendanceDay {
 		Ended:           day.HasEnded,
 	}
 	if correction := records.corrections[dayKey{day.member.ID, day.Date}]; correction != nil {
-		item.CorrectedBy, item.CorrectionReason = &correction.CorrectedBy, toNullable(correction.Reason)
+		item.CorrectedBy, item.CorrectionReason = &correction.CorrectedBy, optional.OmitZero(correction.Reason)
 	}
 	if holiday, isHoliday := records.calendar.GetHoliday(day.Date); isHoliday {
 		item.HolidayName = &holiday.Name
@@ -132,13 +133,4 @@ func presentRequest(request CorrectionRequest) api.CorrectionRequest {
 		Comment:    request.Comment,
 		CreatedAt:  request.CreatedAt.UTC(),
 	}
-}
-
-// toNullable returns nil for the zero value.
-func toNullable[T comparable](value T) *T {
-	var zero T
-	if value == zero {
-		return nil
-	}
-	return &value
 }

@@ -11,6 +11,7 @@ import (
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/optional"
 )
 
 // Each subquery reads one index entry, so the cost does not depend on the member's history.
@@ -72,7 +73,7 @@ func (s *Service) storePunch(ctx context.Context, actor access.Actor, input api.
 		if preceding.IsIDStored {
 			return Punch{}, errIDStored
 		}
-		if err := appendPunch(&punch, preceding, isQueued(input)); err != nil {
+		if err := appendPunch(&punch, preceding, optional.Get(input.Queued)); err != nil {
 			return Punch{}, err
 		}
 		result := s.deps.DB.Session(ctx).Exec(insertPunchStatement,

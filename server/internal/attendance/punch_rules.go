@@ -6,12 +6,11 @@ import (
 	"kaamkaaj/api"
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/member"
+	"kaamkaaj/internal/optional"
 )
 
 // driftLimit is the smallest difference between device time and server time that flags a queued punch.
 const driftLimit = 10 * time.Minute
-
-func isQueued(input api.PunchInput) bool { return input.Queued != nil && *input.Queued }
 
 // buildPunch applies the rules of time and location, and returns the punch with the work day that contains it.
 func buildPunch(input api.PunchInput, workplace *member.Workplace, now time.Time) (Punch, WorkDay, error) {
@@ -36,7 +35,7 @@ func buildPunch(input api.PunchInput, workplace *member.Workplace, now time.Time
 // resolvePunchTime returns server time for a punch sent at once, and device time for a queued one.
 // A device time in the future or outside employment comes from a wrong clock, so server time replaces it.
 func resolvePunchTime(input api.PunchInput, workplace *member.Workplace, now time.Time) (time.Time, FlagSet) {
-	if !isQueued(input) {
+	if !optional.Get(input.Queued) {
 		return now, 0
 	}
 	person := &workplace.Member
@@ -53,7 +52,7 @@ func resolvePunchTime(input api.PunchInput, workplace *member.Workplace, now tim
 
 func resolvePlacement(input api.PunchInput, workplace *member.Workplace) (Placement, FlagSet, error) {
 	var flags FlagSet
-	if input.Mocked != nil && *input.Mocked {
+	if optional.Get(input.Mocked) {
 		flags = FlagMockedLocation
 	}
 	switch {

@@ -12,6 +12,7 @@ import (
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/notification"
+	"kaamkaaj/internal/optional"
 	"kaamkaaj/internal/textinput"
 )
 
@@ -90,7 +91,7 @@ func (s *Service) CountPendingRequests(ctx context.Context, actor access.Actor) 
 // DecideRequest approves a pending request, which corrects its day, or rejects it with a comment.
 // The caller must be a manager. It refuses with CORRECTION_REQUEST_CLOSED, or FORBIDDEN for HR's own request.
 func (s *Service) DecideRequest(ctx context.Context, actor access.Actor, id uuid.UUID, decision api.CorrectionDecision) (api.CorrectionRequest, error) {
-	isApproved, comment := decision.Status == api.CorrectionDecisionStatusApproved, cleanOptionalText(decision.Comment)
+	isApproved, comment := decision.Status == api.CorrectionDecisionStatusApproved, textinput.CleanLine(optional.Get(decision.Comment))
 	return database.Transact(ctx, s.deps.DB, func(ctx context.Context) (api.CorrectionRequest, error) {
 		request, err := s.loadRequest(ctx, actor.CompanyID, id)
 		if err != nil {
@@ -102,7 +103,7 @@ func (s *Service) DecideRequest(ctx context.Context, actor access.Actor, id uuid
 		if !isApproved && comment == "" {
 			return api.CorrectionRequest{}, apperror.InvalidField("comment", api.FieldErrorCodeRequired)
 		}
-		request.Status, request.DecidedBy, request.Comment = api.CorrectionRequestStatus(decision.Status), &actor.MemberID, toNullable(comment)
+		request.Status, request.DecidedBy, request.Comment = api.CorrectionRequestStatus(decision.Status), &actor.MemberID, optional.OmitZero(comment)
 		if err := s.closeRequest(ctx, request); err != nil {
 			return api.CorrectionRequest{}, err
 		}

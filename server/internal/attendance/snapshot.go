@@ -45,7 +45,7 @@ type snapshot struct {
 
 // LoadDays returns the employed days of each of members from from to to, in date order. It runs five queries.
 func (s *Service) LoadDays(ctx context.Context, companyID uuid.UUID, members []member.Member, from, to civil.Date) (map[uuid.UUID][]Day, error) {
-	records, err := s.loadSnapshot(ctx, companyID, listMemberIDs(members), from, to)
+	records, err := s.loadSnapshot(ctx, companyID, member.GetIDs(members), from, to)
 	if err != nil {
 		return nil, err
 	}
@@ -54,14 +54,6 @@ func (s *Service) LoadDays(ctx context.Context, companyID uuid.UUID, members []m
 		daysByMember[members[index].ID] = records.evaluateDays(&members[index])
 	}
 	return daysByMember, nil
-}
-
-func listMemberIDs(members []member.Member) []uuid.UUID {
-	memberIDs := make([]uuid.UUID, len(members))
-	for index := range members {
-		memberIDs[index] = members[index].ID
-	}
-	return memberIDs
 }
 
 func (s *Service) loadSnapshot(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, from, to civil.Date) (*snapshot, error) {

@@ -51,7 +51,7 @@ func (s *Service) CountTeam(ctx context.Context, companyID uuid.UUID, date civil
 
 // evaluateTeam returns the day of each of members, at the same index.
 func (s *Service) evaluateTeam(ctx context.Context, companyID uuid.UUID, members []member.Member, date civil.Date) (*snapshot, []Day, error) {
-	records, err := s.loadSnapshot(ctx, companyID, listMemberIDs(members), date, date)
+	records, err := s.loadSnapshot(ctx, companyID, member.GetIDs(members), date, date)
 	if err != nil {
 		return nil, nil, err
 	}
