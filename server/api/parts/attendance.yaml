@@ -69,6 +69,24 @@ paths:
       responses:
         '200': { description: The log., content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceLog' } } } }
         default: { $ref: '#/components/responses/Problem' }
+  /attendance/muster-roll:
+    get:
+      operationId: exportMusterRoll
+      tags: [Attendance]
+      summary: Download a month as a grid of members by day.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: true
+      parameters:
+        - { name: month, in: query, required: true, schema: { type: string, format: month } }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The workbook.
+          headers:
+            Content-Disposition: { required: true, schema: { type: string } }
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } }
+        default: { $ref: '#/components/responses/Problem' }
   /attendance/corrections:
     put:
       operationId: correctAttendance
