@@ -5,6 +5,6 @@ import (
 	"kaamkaaj/internal/jobs"
 )
 
-func listPayrollJobs(h *httpapi.Handlers, d Dependencies) []jobs.Periodic {
-	return nil
+func listPayrollJobs(h *httpapi.Handlers, _ Dependencies) []jobs.Periodic {
+	return []jobs.Periodic{{Name: "payroll:prepare-drafts", Schedule: "0 9 * * *", Run: h.Payroll.PrepareDrafts}}
 }

@@ -1,3 +1,8 @@
 package httpapi
 
-type PayrollServices struct{}
+import "kaamkaaj/internal/payroll"
+
+// PayrollServices holds the service behind runs, slips, payroll settings and advances.
+type PayrollServices struct {
+	Payroll *payroll.Service
+}

@@ -1,0 +1,111 @@
+package payroll
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"kaamkaaj/api"
+	"kaamkaaj/internal/access"
+	"kaamkaaj/internal/apperror"
+	"kaamkaaj/internal/optional"
+	"kaamkaaj/internal/textinput"
+)
+
+var reviewKindByAction = map[api.PayrollFixAction]api.ReviewKind{
+	api.PayrollFixActionPayNoDays:         api.ReviewKindNoWork,
+	api.PayrollFixActionMarkAbsent:        api.ReviewKindShortDay,
+	api.PayrollFixActionSwapDay:           api.ReviewKindOffDayWork,
+	api.PayrollFixActionPayExtraDay:       api.ReviewKindOffDayWork,
+	api.PayrollFixActionUpdateTds:         api.ReviewKindTdsEstimate,
+	api.PayrollFixActionAcceptDifference:  api.ReviewKindPreviousMonthDifference,
+	api.PayrollFixActionDismissDifference: api.ReviewKindPreviousMonthDifference,
+}
+
+var actionsWithReason = []api.PayrollFixAction{
+	api.PayrollFixActionPayNoDays, api.PayrollFixActionMarkAbsent, api.PayrollFixActionSwapDay,
+}
+
+// ApplyFix does what a review item proposes and recalculates the member's row. It returns FIX_NOT_APPLICABLE
+// when the review no longer has the item, so a repeated request changes nothing.
+func (s *Service) ApplyFix(ctx context.Context, actor access.Actor, runID uuid.UUID, fix api.PayrollFix) (api.PayrollRun, error) {
+	reason := textinput.CleanLine(optional.Get(fix.Reason))
+	if reason == "" && slices.Contains(actionsWithReason, fix.Action) {
+		return api.PayrollRun{}, apperror.InvalidField("reason", api.FieldErrorCodeRequired)
+	}
+	err := s.writeDraft(ctx, actor, runID, func(ctx context.Context, run *Run) error {
+		if err := s.checkEditableMember(ctx, actor, fix.MemberID); err != nil {
+			return err
+		}
+		calculated, found, err := s.inspectRun(ctx, run, []uuid.UUID{fix.MemberID})
+		if err != nil {
+			return err
+		}
+		items := found[reviewKindByAction[fix.Action]]
+		index := slices.IndexFunc(items, func(item api.ReviewItem) bool { return isFixFor(fix, item) })
+		if index < 0 {
+			return apperror.New(api.ErrorCodeFixNotApplicable, "the review does not propose %s for this member and date", fix.Action)
+		}
+		_, err = s.editRow(ctx, actor, run, fix.MemberID, func(edits *Edits) error {
+			return s.performFix(ctx, actor, proposal{action: fix.Action, reason: reason, item: items[index], row: &calculated.rows[0]}, edits)
+		})
+		return err
+	})
+	if err != nil {
+		return api.PayrollRun{}, err
+	}
+	return s.GetRun(ctx, actor, runID)
+}
+
+func isFixFor(fix api.PayrollFix, item api.ReviewItem) bool {
+	return optional.Get(item.Date) == optional.Get(fix.Date) && (fix.Action != api.PayrollFixActionSwapDay || item.SwapDate != nil)
+}
+
+// proposal is a requested action with the review item that proposes it.
+type proposal struct {
+	action api.PayrollFixAction
+	reason string
+	item   api.ReviewItem
+	row    *row
+}
+
+func (s *Service) performFix(ctx context.Context, actor access.Actor, fix proposal, edits *Edits) error {
+	item := fix.item
+	switch fix.action {
+	case api.PayrollFixActionPayNoDays:
+		// The usual TDS on no pay would make the net negative.
+		edits.PayableDays, edits.OverrideReason = new(HalfDays(0)), fix.reason
+		if fix.row.pay.TDS > 0 {
+			edits.TDS = new(int64(0))
+		}
+	case api.PayrollFixActionPayExtraDay:
+		edits.Additions = append(edits.Additions, Addition{Kind: api.AdditionKindExtraDay, Amount: *item.Amount, Date: item.Date})
+	case api.PayrollFixActionAcceptDifference:
+		edits.AcceptedDifference += *item.Amount
+	case api.PayrollFixActionDismissDifference:
+		edits.DismissedDifference += *item.Amount
+	case api.PayrollFixActionMarkAbsent:
+		return s.deps.Attendance.CorrectDays(ctx, actor, api.CorrectionBatch{Reason: &fix.reason, Items: []api.CorrectionInput{
+			{MemberID: item.MemberID, Date: *item.Date, Status: api.AttendanceStatusAbsent},
+		}})
+	case api.PayrollFixActionSwapDay:
+		return s.deps.Attendance.CorrectDays(ctx, actor, api.CorrectionBatch{Reason: &fix.reason, Items: []api.CorrectionInput{
+			{MemberID: item.MemberID, Date: *item.Date, Status: api.AttendanceStatusPresent},
+			{MemberID: item.MemberID, Date: *item.SwapDate, Status: api.AttendanceStatusWeekOff},
+		}})
+	case api.PayrollFixActionUpdateTds:
+		return s.setMonthlyTDS(ctx, actor, fix.row, *item.Amount)
+	}
+	return nil
+}
+
+// setMonthlyTDS repeats the month's closing salary with another TDS, without touching earlier months.
+func (s *Service) setMonthlyTDS(ctx context.Context, actor access.Actor, row *row, monthlyTDS int64) error {
+	salary := row.getClosingSalary()
+	_, err := s.deps.Members.SetSalary(ctx, actor, row.Member.ID, api.SalaryStructureInput{
+		EffectiveFrom: new(max(salary.EffectiveFrom, row.Days[0].Date)), MonthlyTds: &monthlyTDS, PfOptIn: &salary.PFOptIn,
+		Basic: &salary.Basic, Hra: &salary.HRA, Special: &salary.Special, OtherAllowances: &salary.OtherAllowances,
+	})
+	return err
+}
