@@ -10,13 +10,13 @@ import (
 
 	"kaamkaaj/api"
 	"kaamkaaj/internal/access"
-	"kaamkaaj/internal/leave"
+	"kaamkaaj/internal/civil"
 )
 
 // reviewOrder puts what blocks or changes pay before what only informs.
 var reviewOrder = []api.ReviewKind{
 	api.ReviewKindNegativeNet, api.ReviewKindNoSalary, api.ReviewKindPreviousMonthDifference,
-	api.ReviewKindPendingLeave, api.ReviewKindUnreviewedFlags,
+	api.ReviewKindPendingLeave, api.ReviewKindPendingCorrections, api.ReviewKindUnreviewedFlags,
 	api.ReviewKindNoWork, api.ReviewKindShortDay, api.ReviewKindOffDayWork,
 	api.ReviewKindTdsEstimate, api.ReviewKindDeductionsAboveHalf, api.ReviewKindNetMoved,
 	api.ReviewKindMissingBankAccount, api.ReviewKindMissingUan, api.ReviewKindMissingEsiNumber,
@@ -73,13 +73,13 @@ func (s *Service) inspectRun(ctx context.Context, run *Run, memberIDs []uuid.UUI
 	if err != nil {
 		return calculation{}, nil, err
 	}
-	requests, err := s.deps.Leave.LoadPending(ctx, run.CompanyID, run.Month.FirstDay(), run.Month.LastDay())
+	pendingLeave, err := s.loadPendingLeaveDates(ctx, run)
 	if err != nil {
 		return calculation{}, nil, err
 	}
-	pendingLeave := map[uuid.UUID][]leave.Request{}
-	for _, request := range requests {
-		pendingLeave[request.MemberID] = append(pendingLeave[request.MemberID], request)
+	pendingCorrections, err := s.deps.Attendance.LoadPendingDates(ctx, run.CompanyID, run.Month.FirstDay(), run.Month.LastDay())
+	if err != nil {
+		return calculation{}, nil, err
 	}
 
 	found := findings{}
@@ -87,11 +87,24 @@ func (s *Service) inspectRun(ctx context.Context, run *Run, memberIDs []uuid.UUI
 	for index := range calculated.rows {
 		row := &calculated.rows[index]
 		id := row.Member.ID
-		rowReview{row: row, found: found, previousNet: previousMonth[id].net, taxHistory: taxHistories[id], pendingLeave: pendingLeave[id]}.inspect()
+		rowReview{
+			row: row, found: found, previousNet: previousMonth[id].net, taxHistory: taxHistories[id],
+			pendingLeave: pendingLeave[id], pendingCorrections: pendingCorrections[id],
+		}.inspect()
 		settledDifferences[id] = row.Edits.AcceptedDifference + row.Edits.DismissedDifference
 	}
 	found[api.ReviewKindPreviousMonthDifference] = listOpenDifferences(previousMonth, settledDifferences)
 	return calculated, found, nil
+}
+
+// loadPendingLeaveDates returns the first date of each undecided request that touches the month, by member id.
+func (s *Service) loadPendingLeaveDates(ctx context.Context, run *Run) (map[uuid.UUID][]civil.Date, error) {
+	requests, err := s.deps.Leave.LoadPending(ctx, run.CompanyID, run.Month.FirstDay(), run.Month.LastDay())
+	dates := map[uuid.UUID][]civil.Date{}
+	for _, request := range requests {
+		dates[request.MemberID] = append(dates[request.MemberID], request.From)
+	}
+	return dates, err
 }
 
 func listOpenDifferences(previousMonth map[uuid.UUID]previousMonthEntry, settled map[uuid.UUID]int64) []api.ReviewItem {

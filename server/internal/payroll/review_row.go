@@ -7,7 +7,6 @@ import (
 	"kaamkaaj/api"
 	"kaamkaaj/internal/attendance"
 	"kaamkaaj/internal/civil"
-	"kaamkaaj/internal/leave"
 	"kaamkaaj/internal/money"
 	"kaamkaaj/internal/statutory"
 )
@@ -24,10 +23,11 @@ const (
 // rowReview finds the review items of one member.
 type rowReview struct {
 	*row
-	found        findings
-	previousNet  int64
-	taxHistory   TaxHistory
-	pendingLeave []leave.Request
+	found              findings
+	previousNet        int64
+	taxHistory         TaxHistory
+	pendingLeave       []civil.Date
+	pendingCorrections []civil.Date
 }
 
 func (r rowReview) add(kind api.ReviewKind, item api.ReviewItem) {
@@ -45,7 +45,9 @@ func (r rowReview) inspect() {
 	if !r.earnsSalary() {
 		return
 	}
-	r.inspectOpenDecisions()
+	r.addDates(api.ReviewKindPendingLeave, r.pendingLeave)
+	r.addDates(api.ReviewKindPendingCorrections, r.pendingCorrections)
+	r.addDates(api.ReviewKindUnreviewedFlags, r.findDates(func(day *attendance.Day) bool { return day.IsFlagged }))
 	// With an override, HR has decided the month and its single days no longer change pay.
 	if r.Edits.PayableDays == nil {
 		r.inspectDays()
@@ -56,12 +58,9 @@ func (r rowReview) inspect() {
 	r.inspectEmployment()
 }
 
-func (r rowReview) inspectOpenDecisions() {
-	if len(r.pendingLeave) > 0 {
-		r.add(api.ReviewKindPendingLeave, api.ReviewItem{Date: new(r.pendingLeave[0].From), Count: new(len(r.pendingLeave))})
-	}
-	if dates := r.findDates(func(day *attendance.Day) bool { return day.IsFlagged }); len(dates) > 0 {
-		r.add(api.ReviewKindUnreviewedFlags, api.ReviewItem{Date: &dates[0], Count: new(len(dates))})
+func (r rowReview) addDates(kind api.ReviewKind, dates []civil.Date) {
+	if len(dates) > 0 {
+		r.add(kind, api.ReviewItem{Date: &dates[0], Count: new(len(dates))})
 	}
 }
 
