@@ -13,7 +13,7 @@ import (
 // correction request.
 func (s *Service) LoadPendingDates(ctx context.Context, companyID uuid.UUID, from, to civil.Date) (map[uuid.UUID][]civil.Date, error) {
 	var requests []CorrectionRequest
-	err := s.db.InCompany(ctx, companyID).Select("member_id", "date").
+	err := s.deps.DB.InCompany(ctx, companyID).Select("member_id", "date").
 		Where("status = ? AND date BETWEEN ? AND ?", api.CorrectionRequestStatusPending, from, to).Order("date").Find(&requests).Error
 	dates := map[uuid.UUID][]civil.Date{}
 	for _, request := range requests {
