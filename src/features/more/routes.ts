@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { ALL_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -7,4 +7,11 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const moreRoutes: RouteDefinitions = {};
+export const moreRoutes: RouteDefinitions = {
+  More: { path: 'more', roles: ALL_ROLES, load: () => import('./screens/MoreScreen') },
+  Appearance: {
+    path: 'settings/appearance',
+    roles: ALL_ROLES,
+    load: () => import('./screens/AppearanceScreen'),
+  },
+};

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addMonths, getCurrentMonth } from '@/shared/format/date';
+import { addMonths, getCurrentMonth, getYear } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
 
 import { BottomSheet } from './BottomSheet';
@@ -17,10 +17,6 @@ interface MonthPickerProps {
   max?: string;
   onSelect: (month: string) => void;
   onClose: () => void;
-}
-
-function getYear(month: string): number {
-  return Number(month.slice(0, 4));
 }
 
 /** A sheet with the twelve months of a year. It is open while mounted. */

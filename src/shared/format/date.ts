@@ -34,6 +34,11 @@ export function toMonth(date: string): string {
   return date.slice(0, MONTH_FORMAT.length);
 }
 
+/** Returns the year of a date or a month. */
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
 /** Returns today's date in India by the device's clock. */
 export function getToday(): string {
   return toDate(Date.now());

@@ -26,8 +26,12 @@ interface FormScreenProps extends Omit<ScreenFrameProps, 'footer' | 'floatingAct
   secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
   /** Changing it scrolls back to the top, as a new step should. */
   stepKey?: string | number;
+  /** Set on every step but the first. The header's Back and the system's then call it and do not leave the form. */
+  onStepBack?: () => void;
   children: ReactNode;
 }
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** A page of fields above a pinned submit button. It stays clear of the keyboard and asks before discarding input. */
 export function FormScreen({
@@ -38,13 +42,15 @@ export function FormScreen({
   onSubmitPress = form.submit,
   secondaryAction,
   stepKey,
+  onStepBack,
   children,
   ...frame
 }: FormScreenProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
 
-  usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) => {
+  usePreventRemove((form.isDirty || onStepBack !== undefined) && !form.isSubmitting, ({ data }) => {
+    if (onStepBack && BACK_ACTION_TYPES.includes(data.action.type)) return onStepBack();
     void confirmDiscard(t).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
@@ -68,7 +74,7 @@ export function FormScreen({
   );
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame onBack={onStepBack} {...frame}>
       <KeyboardLayout key={stepKey} footer={footer}>
         {frame.header}
         <View

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -37,7 +37,10 @@ export interface FormStatus {
 }
 
 export type AppForm<Input extends FieldValues, Output = Input> = UseFormReturn<Input, unknown, Output> &
-  FormStatus;
+  FormStatus & {
+    /** Validates the fields of one step. Resolves to true when all of them are valid. */
+    validateStep: (names: readonly FieldPath<Input>[]) => Promise<boolean>;
+  };
 
 /** A react-hook-form form with translated validation, the server's field errors, and one submission at a time. */
 export function useAppForm<Input extends FieldValues, Output extends FieldValues>({
@@ -57,6 +60,20 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     resolver: zodResolver(schema, { error: createErrorMap(t) }),
   });
   const { isSubmitting, isDirty, errors, isSubmitted } = form.formState;
+
+  // react-hook-form revalidates on change only after a submission; errors of an earlier step need it too.
+  const { subscribe, getFieldState, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => {
+          const fieldName = name as FieldPath<Input> | undefined;
+          if (!isSubmitted && fieldName && getFieldState(fieldName).invalid) void trigger(fieldName);
+        },
+      }),
+    [subscribe, getFieldState, trigger, isSubmitted],
+  );
 
   function showServerError(error: unknown) {
     const fieldErrors = toApiError(error)
@@ -97,5 +114,6 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
 
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
   const submitError = requestError ?? (hasFieldErrors ? t('form.checkFields') : undefined);
-  return { ...form, submit, isSubmitting, isDirty, submitError };
+  const validateStep = (names: readonly FieldPath<Input>[]) => trigger(names, { shouldFocus: true });
+  return { ...form, submit, validateStep, isSubmitting, isDirty, submitError };
 }

@@ -21,6 +21,7 @@ export default {
     skip: 'Skip',
   },
   all: 'All',
+  languages: { en: 'English', hi: 'हिन्दी' },
   roles: { owner: 'Owner', hr: 'HR', employee: 'Employee' },
   states: {
     loading: 'Loading',

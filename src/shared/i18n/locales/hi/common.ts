@@ -21,6 +21,7 @@ export default {
     skip: 'छोड़ें',
   },
   all: 'सभी',
+  languages: { en: 'English', hi: 'हिन्दी' },
   roles: { owner: 'मालिक', hr: 'HR', employee: 'कर्मचारी' },
   states: {
     loading: 'लोड हो रहा है',
