@@ -4,6 +4,7 @@ import type { Haptics } from './haptics';
 import type { LiveSocket } from './liveSocket';
 import type { LocationReader } from './location';
 import type { Notifications } from './notifications';
+import type { PinMap } from './pinMap';
 import type { Printing } from './printing';
 import type { PushGateway } from './pushGateway';
 import type { KeyValueStorage, RefreshTokenStorage } from './storage';
@@ -18,6 +19,8 @@ export interface Adapters {
   liveSocket: LiveSocket;
   location: LocationReader;
   notifications: Notifications;
+  /** Null where the device has no map. */
+  PinMap: PinMap | null;
   printing: Printing;
   /** Replaces the gateway that goes through the server. */
   pushGateway?: PushGateway;

@@ -1,3 +1,4 @@
+import { LanguageSync } from '@/features/more/components/LanguageSync';
 import { LiveUpdates } from '@/features/notifications/components/LiveUpdates';
 
 /**
@@ -5,5 +6,10 @@ import { LiveUpdates } from '@/features/notifications/components/LiveUpdates';
  * They are inside the navigation container, and remount when the member changes.
  */
 export function MemberServices() {
-  return <><LiveUpdates /></>;
+  return (
+    <>
+      <LanguageSync />
+      <LiveUpdates />
+    </>
+  );
 }

@@ -71,8 +71,14 @@ export function createFakeAdapters({ connection, foreground }: FakeDevice = crea
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
     notifications: new FakeNotifications(),
+    PinMap: null,
     printing: {
- createPdf: jest.fn(async ({ name }) => ({ name, mimeType: 'application/pdf', bytes: new Uint8Array() })) },
+      createPdf: jest.fn(async ({ name }) => ({
+        name,
+        mimeType: 'application/pdf',
+        bytes: new Uint8Array(),
+      })),
+    },
     refreshTokenStorage: createMemoryTokenStorage(),
     textSharing: { shareText: jest.fn().mockResolvedValue('shared') },
   };

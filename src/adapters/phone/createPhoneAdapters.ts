@@ -5,6 +5,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { location } from './location';
 import { createNotifications } from './notifications';
+import { createPinMap } from './pinMap';
 import { printing } from './printing';
 import { createKeyValueStorage, refreshTokenStorage } from './storage';
 import { textSharing } from './textSharing';
@@ -18,6 +19,7 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
     liveSocket: createLiveSocket(serverUrl),
     location,
     notifications: createNotifications(),
+    PinMap: createPinMap(),
     printing,
     refreshTokenStorage,
     textSharing,

@@ -18,6 +18,7 @@ export function createWebAdapters(serverUrl: string): Adapters {
     liveSocket: createLiveSocket(serverUrl),
     location,
     notifications: createNotifications(),
+    PinMap: null,
     printing,
     refreshTokenStorage,
     textSharing,

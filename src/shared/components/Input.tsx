@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { countCharacters } from '@/shared/format/parse';
 import { makeStyles } from '@/shared/theme/makeStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 import { typography } from '@/shared/theme/typography';
@@ -28,13 +29,14 @@ export function Input({
   trailing,
   onFocus,
   onBlur,
+  maxLength,
   ...props
 }: InputProps) {
   const styles = useInputStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const counter =
-    props.multiline && props.maxLength ? `${props.value?.length ?? 0}/${props.maxLength}` : undefined;
+    props.multiline && maxLength ? `${countCharacters(props.value ?? '')}/${maxLength}` : undefined;
 
   return (
     <FieldFrame label={label} hint={hint} error={error} optional={optional} counter={counter}>
@@ -53,6 +55,8 @@ export function Input({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // A native limit would cut pasted text without notice, so long text is counted and validated instead.
+          maxLength={props.multiline ? undefined : maxLength}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { countCharacters } from '@/shared/format/parse';
 import { useErrorText } from '@/shared/i18n/useErrorText';
 import type { Tone } from '@/shared/theme/themes';
 
@@ -35,10 +37,12 @@ export function ReasonSheet({
   onSubmit,
   onClose,
 }: ReasonSheetProps) {
+  const { t } = useTranslation('common');
   const getErrorText = useErrorText();
   const [reason, setReason] = useState('');
   const [error, setError] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const isTooLong = countCharacters(reason) > maxLength;
 
   async function submitReason() {
     setIsSubmitting(true);
@@ -64,7 +68,7 @@ export function ReasonSheet({
         <Button
           label={submitLabel}
           tone={tone}
-          disabled={reason.trim() === ''}
+          disabled={reason.trim() === '' || isTooLong}
           loading={isSubmitting}
           onPress={submitReason}
         />
@@ -78,7 +82,7 @@ export function ReasonSheet({
         value={reason}
         onChangeText={setReason}
         maxLength={maxLength}
-        error={error}
+        error={isTooLong ? t('validation.tooLong', { maximum: maxLength }) : error}
       />
     </BottomSheet>
   );

@@ -7,6 +7,11 @@ export function normalizeDigits(text: string): string {
   return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 }
 
+/** Counts the code points of the trimmed text, as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return [...text.trim()].length;
+}
+
 /** Normalizes a typed PAN, IFSC, UAN or account number: ASCII digits, upper case, no spaces or hyphens. */
 export function normalizeIdentifier(text: string): string {
   return normalizeDigits(text).replace(/[\s-]/g, '').toUpperCase();

@@ -83,7 +83,8 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
       }))
       .filter(({ name }) => get(form.getValues(), name) !== undefined);
     if (fieldErrors.length === 0) {
-      setRequestError(getErrorText(error));
+      // The app-wide toast already says that there is no connection.
+      setRequestError(toApiError(error).code === 'NETWORK_ERROR' ? t('form.notSent') : getErrorText(error));
       return;
     }
     fieldErrors.forEach(({ name, code }, index) =>

@@ -40,6 +40,7 @@ export default {
     openCalendar: 'Open calendar',
     step: 'Step {{step}} of {{total}}',
     checkFields: 'Please check the fields marked in red.',
+    notSent: 'Not sent. What you entered is still here; try again when you are online.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
     discard: 'Discard',

@@ -40,6 +40,7 @@ export default {
     openCalendar: 'कैलेंडर खोलें',
     step: 'चरण {{step}} / {{total}}',
     checkFields: 'लाल निशान वाले खाने जाँच लें।',
+    notSent: 'भेजा नहीं जा सका। आपका भरा हुआ यहीं है; इंटरनेट आने पर फिर कोशिश करें।',
     discardTitle: 'बदलाव छोड़ दें?',
     discardMessage: 'आपने यहाँ जो भरा है, वह सेव नहीं हुआ है।',
     discard: 'छोड़ दें',
