@@ -1,0 +1,40 @@
+import { expect, test } from './support/fixtures';
+import { openApp } from './support/openApp';
+
+test('the browser’s Back and Forward move between tabs', async ({ page, createCompany }) => {
+  await openApp(page, await createCompany());
+  await page.getByRole('tab', { name: 'Approvals' }).click();
+  await expect(page).toHaveURL('/approvals');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page).toHaveURL('/more');
+
+  await page.goBack();
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Approvals');
+  await page.goForward();
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('More');
+});
+
+test('a URL opens its screen above the first screen of its tab', async ({ page, createCompany }) => {
+  await openApp(page, await createCompany(), '/leave/types');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page).toHaveURL('/more');
+});
+
+test('a URL for another role opens Home', async ({ page, createCompany }) => {
+  const owner = await createCompany();
+  await openApp(page, await owner.addMember(), '/approvals');
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page).toHaveURL('/');
+});
+
+test.describe('on a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 800 }, isMobile: false });
+
+  test('the tabs become a sidebar', async ({ page, createCompany }) => {
+    await openApp(page, await createCompany());
+
+    await expect(page.getByRole('navigation').getByRole('tab')).toHaveCount(5);
+  });
+});
