@@ -63,14 +63,17 @@ module.exports = ({ projectRoot }) => {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
-'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.SCHEDULE_EXACT_ALARM',
       ],
     },
     web: { favicon: resolveAsset('favicon.png'), themeColor: BRAND_COLOR, output: 'single' },
     extra: { hasAndroidMapKey: Boolean(googleMapsApiKey) },
     plugins: [
- withNotificationIcon,
-      ['expo-splash-screen', { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: BRAND_COLOR }],
+      withNotificationIcon,
+      [
+        'expo-splash-screen',
+        { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: BRAND_COLOR },
+      ],
       ['expo-localization', { supportedLocales: ['en', 'hi'] }],
       [
         'expo-location',
@@ -86,7 +89,11 @@ module.exports = ({ projectRoot }) => {
       [
         'expo-build-properties',
         // notifee ships its Android library as a local Maven repository.
-        { android: { extraMavenRepos: [path.join(__dirname, 'node_modules/@notifee/react-native/android/libs')] } },
+        {
+          android: {
+            extraMavenRepos: [path.join(__dirname, 'node_modules/@notifee/react-native/android/libs')],
+          },
+        },
       ],
     ],
   };

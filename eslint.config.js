@@ -5,8 +5,14 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**'];
 
 const PACKAGE_INDEXES = [
-  { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons; the index bundles every icon font.' },
-  { name: '@expo-google-fonts/mukta', message: 'Import each weight by its path; the index bundles all weights.' },
+  {
+    name: '@expo/vector-icons',
+    message: 'Import @expo/vector-icons/Ionicons; the index bundles every icon font.',
+  },
+  {
+    name: '@expo-google-fonts/mukta',
+    message: 'Import each weight by its path; the index bundles all weights.',
+  },
 ];
 
 /** Forbids production code that matches `files` to import from the named directories. */
@@ -30,7 +36,15 @@ const forbidImports = (files, directories) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(['server/', '**/dist/', '**/.expo/', '**/android/', '**/ios/', '**/*generated*', 'playwright-report/']),
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    '**/android/',
+    '**/ios/',
+    '**/*generated*',
+    'playwright-report/',
+  ]),
   expoConfig,
   prettierConfig,
   {
@@ -42,7 +56,10 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
-      'no-restricted-globals': ['error', { name: '__DEV__', message: 'Pass stand-ins to createApp from dev/.' }],
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'Pass stand-ins to createApp from dev/.' },
+      ],
     },
   },
   {

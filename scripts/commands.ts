@@ -55,10 +55,16 @@ interface DevServerOptions extends Pick<SpawnOptions, 'env'> {
 
 /** Resolves once the server listens. Rejects if it exits first, having written its reason to stderr. */
 export function startDevServer({ args, env, onLogLine }: DevServerOptions): Promise<DevServer> {
-  const child = spawn(DEV_SERVER_BINARY, args, { cwd: ROOT_DIRECTORY, env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(DEV_SERVER_BINARY, args, {
+    cwd: ROOT_DIRECTORY,
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   return new Promise((resolve, reject) => {
     child.once('error', reject);
-    child.once('exit', (exitCode) => reject(new Error(`the development server exited with code ${exitCode}`)));
+    child.once('exit', (exitCode) =>
+      reject(new Error(`the development server exited with code ${exitCode}`)),
+    );
     createInterface(child.stdout).on('line', (line) => {
       const url = /^Server ready at (\S+)/.exec(line)?.[1];
       if (url) resolve({ url, process: child });

@@ -18,16 +18,21 @@ function listSources(platform: string): string[] {
   const directory = getBundleDirectory(platform);
   return readdirSync(directory)
     .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => (JSON.parse(readFileSync(path.join(directory, name), 'utf8')) as { sources: string[] }).sources);
+    .flatMap(
+      (name) =>
+        (JSON.parse(readFileSync(path.join(directory, name), 'utf8')) as { sources: string[] }).sources,
+    );
 }
 
 function checkSources(platform: string): void {
   const sources = listSources(platform).filter((source) => !source.includes('/node_modules/'));
   // Without this, a change in the format of the paths would let the check below pass on anything.
-  if (!sources.includes('/src/app/createApp.tsx')) throw new Error(`${platform}: source maps lack src/app/createApp.tsx`);
+  if (!sources.includes('/src/app/createApp.tsx'))
+    throw new Error(`${platform}: source maps lack src/app/createApp.tsx`);
 
   const forbiddenSources = sources.filter((source) => /^\/(dev|src\/testing)\//.test(source));
-  if (forbiddenSources.length > 0) throw new Error(`${platform}: bundle contains ${forbiddenSources.join(', ')}`);
+  if (forbiddenSources.length > 0)
+    throw new Error(`${platform}: bundle contains ${forbiddenSources.join(', ')}`);
   console.log(`${platform}: ${sources.length} source files, none from dev/ or src/testing/`);
 }
 
@@ -44,6 +49,14 @@ function checkWebFirstLoad(): void {
 }
 
 // Hermes bytecode is left to the native build, and its compiler does not run on every processor.
-exportBundles(['--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY, ...process.argv.slice(2)]);
+exportBundles([
+  '--platform',
+  'all',
+  '--source-maps',
+  '--no-bytecode',
+  '--output-dir',
+  OUTPUT_DIRECTORY,
+  ...process.argv.slice(2),
+]);
 PLATFORMS.forEach(checkSources);
 checkWebFirstLoad();

@@ -33,7 +33,8 @@ export class ApiClient {
       },
       body: JSON.stringify(body),
     });
-    if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+    if (!response.ok)
+      throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
     return (response.status === 204 ? undefined : await response.json()) as Result;
   }
 
@@ -51,7 +52,10 @@ export class ApiClient {
   }
 
   async signIn(): Promise<this> {
-    this.session = await this.post('/auth/otp/verify', { mobile: this.mobile, code: await this.requestCode() });
+    this.session = await this.post('/auth/otp/verify', {
+      mobile: this.mobile,
+      code: await this.requestCode(),
+    });
     return this;
   }
 

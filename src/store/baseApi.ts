@@ -29,7 +29,12 @@ const axiosBaseQuery: BaseQueryFn<RequestArgs, unknown, ApiError> = async (
     return { data };
   } catch (error) {
     if (!isApiError(error)) throw error;
-    if (type === 'mutation' && error.code === 'NETWORK_ERROR' && !signal.aborted && url !== QUEUED_WRITE_URL) {
+    if (
+      type === 'mutation' &&
+      error.code === 'NETWORK_ERROR' &&
+      !signal.aborted &&
+      url !== QUEUED_WRITE_URL
+    ) {
       dispatch(writeFailedOffline());
     }
     return { error };

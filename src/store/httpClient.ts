@@ -1,4 +1,11 @@
-import { AxiosError, create, isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
+import {
+  AxiosError,
+  create,
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
 
 import type { Problem } from './api.generated';
 import { createApiError, type ApiError } from './apiError';

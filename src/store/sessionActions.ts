@@ -52,9 +52,11 @@ const enqueueRefresh =
   (companyId?: string): SessionThunk<Promise<void>> =>
   (dispatch, _getState, { credentials }) => {
     const sendRefresh = () => dispatch(requestRefresh(companyId));
-    const refresh = (credentials.pendingRefresh?.then(sendRefresh, sendRefresh) ?? sendRefresh()).finally(() => {
-      if (credentials.pendingRefresh === refresh) credentials.pendingRefresh = null;
-    });
+    const refresh = (credentials.pendingRefresh?.then(sendRefresh, sendRefresh) ?? sendRefresh()).finally(
+      () => {
+        if (credentials.pendingRefresh === refresh) credentials.pendingRefresh = null;
+      },
+    );
     credentials.pendingRefresh = refresh;
     return refresh;
   };

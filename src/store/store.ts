@@ -25,7 +25,11 @@ export function createStore({ adapters, serverUrl, deviceLanguage, transport }: 
   const storage = adapters.keyValueStorage;
   const services: Services = {
     adapters,
-    httpClient: createHttpClient({ serverUrl, usesCookie: adapters.refreshTokenStorage.usesCookie, transport }),
+    httpClient: createHttpClient({
+      serverUrl,
+      usesCookie: adapters.refreshTokenStorage.usesCookie,
+      transport,
+    }),
     serverUrl,
     credentials: { accessToken: null, pendingRefresh: null },
   };

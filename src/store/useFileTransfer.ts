@@ -12,7 +12,9 @@ const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 export function parseFileName(contentDisposition: string): string {
   const encodedName = /filename\*=utf-8''([^;]+)/i.exec(contentDisposition)?.[1];
   const plainName = /filename=(?:"([^"]+)"|([^;]+))/.exec(contentDisposition);
-  const name = encodedName ? decodeURIComponent(encodedName) : (plainName?.[1] ?? plainName?.[2] ?? 'download');
+  const name = encodedName
+    ? decodeURIComponent(encodedName)
+    : (plainName?.[1] ?? plainName?.[2] ?? 'download');
   return name.replace(/[/\\]/g, '-');
 }
 
@@ -39,7 +41,11 @@ export function useFileTransfer() {
    * Resolves to a value for the `files` adapter's saveFile or shareFile.
    * `estimatedByteCount` drives the progress of a response that has no Content-Length.
    */
-  async function downloadFile(url: string, params?: object, estimatedByteCount?: number): Promise<FileContent> {
+  async function downloadFile(
+    url: string,
+    params?: object,
+    estimatedByteCount?: number,
+  ): Promise<FileContent> {
     const { data, headers } = await transferFile<ArrayBuffer>({
       url,
       params,

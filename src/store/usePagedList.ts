@@ -19,7 +19,8 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
       query: ({ queryArg: { endpointName, args }, pageParam }) =>
         getEndpointDefinition(endpointName).query({ ...args, cursor: pageParam ?? undefined }),
-      providesTags: (_result, _error, { endpointName }) => getEndpointDefinition(endpointName).providesTags ?? [],
+      providesTags: (_result, _error, { endpointName }) =>
+        getEndpointDefinition(endpointName).providesTags ?? [],
     }),
   }),
 });
@@ -39,7 +40,9 @@ export function usePagedList<Endpoint extends ListEndpoint>(
   endpoint: Endpoint,
   args: Omit<Endpoint['Types']['QueryArg'], 'cursor'> | typeof skipToken,
 ) {
-  const query = useListPagesInfiniteQuery(args === skipToken ? skipToken : { endpointName: endpoint.name, args });
+  const query = useListPagesInfiniteQuery(
+    args === skipToken ? skipToken : { endpointName: endpoint.name, args },
+  );
   const pages = query.currentData?.pages;
   const currentData = useMemo(() => mergePages(pages), [pages]);
 

@@ -17,7 +17,13 @@ export interface TestOptions {
 }
 
 /** Creates the real store over fake adapters and a stub server. */
-export function createTestStore({ role = 'owner', language = 'en', stubs, isOnline = true, ...options }: TestOptions = {}) {
+export function createTestStore({
+  role = 'owner',
+  language = 'en',
+  stubs,
+  isOnline = true,
+  ...options
+}: TestOptions = {}) {
   const device = createFakeDevice();
   device.connection.setValue(isOnline);
   const adapters = { ...createFakeAdapters(device), ...options.adapters };

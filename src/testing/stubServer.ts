@@ -38,7 +38,8 @@ export function createFileResponse(name: string, mimeType: string, text = ''): S
   return new StubResponse(200, new TextEncoder().encode(text).buffer, headers);
 }
 
-export const NETWORK_FAILURE: Stub = () => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+export const NETWORK_FAILURE: Stub = () =>
+  Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 export const TIMEOUT: Stub = () => Promise.reject(new AxiosError('Timeout', AxiosError.ETIMEDOUT));
 export const NO_RESPONSE: Stub = () => new Promise(() => {});
 
@@ -46,7 +47,13 @@ function isMatch(route: string, { method, path }: StubRequest): boolean {
   return new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(`${method} ${path}`);
 }
 
-function toStubRequest({ method = 'get', url = '', params, headers, data }: InternalAxiosRequestConfig): StubRequest {
+function toStubRequest({
+  method = 'get',
+  url = '',
+  params,
+  headers,
+  data,
+}: InternalAxiosRequestConfig): StubRequest {
   const body: unknown = typeof data === 'string' ? JSON.parse(data) : data;
   return { method: method.toUpperCase(), path: url, params: params ?? {}, headers: headers.toJSON(), body };
 }
@@ -71,7 +78,8 @@ export function createStubServer(initialStubs: Stubs, isOnline: () => boolean = 
     const result: unknown = typeof stub === 'function' ? await stub(request) : stub;
     const { status, data, headers } = result instanceof StubResponse ? result : new StubResponse(200, result);
     const response = { status, statusText: '', data, headers, config };
-    if (status >= 400) throw new AxiosError('Request failed', AxiosError.ERR_BAD_REQUEST, config, null, response);
+    if (status >= 400)
+      throw new AxiosError('Request failed', AxiosError.ERR_BAD_REQUEST, config, null, response);
     return response;
   };
 

@@ -37,10 +37,13 @@ export const files: Files = {
 
   async saveFile(file) {
     try {
-      const isSaved = await (Platform.OS === 'ios' ? openShareSheet(file, true) : saveToPickedDirectory(file));
+      const isSaved = await (Platform.OS === 'ios'
+        ? openShareSheet(file, true)
+        : saveToPickedDirectory(file));
       return isSaved ? 'saved' : 'cancelled';
     } catch (error) {
-      if (error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code)) return 'cancelled';
+      if (error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code))
+        return 'cancelled';
       throw error;
     }
   },

@@ -10,7 +10,10 @@ async function readPosition(): Promise<Location.LocationObject | null> {
     timer = setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS);
   });
   try {
-    return await Promise.race([Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }), timeout]);
+    return await Promise.race([
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      timeout,
+    ]);
   } finally {
     clearTimeout(timer);
   }

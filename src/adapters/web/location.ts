@@ -12,7 +12,12 @@ export const location: LocationReader = {
         ({ coords }) =>
           resolve({
             status: 'located',
-            position: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, mocked: false },
+            position: {
+              lat: coords.latitude,
+              lng: coords.longitude,
+              accuracyM: coords.accuracy,
+              mocked: false,
+            },
           }),
         (error) => resolve(toFailure(error)),
         { enableHighAccuracy: true, maximumAge: 0, timeout: LOCATION_TIMEOUT_MS },

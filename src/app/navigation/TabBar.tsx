@@ -45,7 +45,9 @@ export function TabBar({ tabs, isSidebar, state, navigation, insets }: TabBarPro
       if (!isSelected) navigation.navigate(route.name);
     }
 
-    return <Button key={tab.root} tab={tab} isSelected={isSelected} isSidebar={isSidebar} onPress={selectTab} />;
+    return (
+      <Button key={tab.root} tab={tab} isSelected={isSelected} isSidebar={isSidebar} onPress={selectTab} />
+    );
   });
 
   if (!isSidebar) {
@@ -63,7 +65,10 @@ export function TabBar({ tabs, isSidebar, state, navigation, insets }: TabBarPro
   return (
     <View
       role="navigation"
-      style={[styles.sidebar, { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl }]}
+      style={[
+        styles.sidebar,
+        { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl },
+      ]}
     >
       <Row style={styles.sidebarRow}>
         <Logo size={36} />

@@ -61,7 +61,13 @@ export function TabButton({ tab, isSelected, isSidebar, badgeCount = 0, onPress 
 
 const useStyles = makeStyles(({ colors }) => ({
   bottomButton: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  iconPill: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  iconPill: {
+    width: 52,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
   badge: { position: 'absolute', top: -spacing.xs, left: 30 },
   sidebarButton: {
     flexDirection: 'row',

@@ -37,7 +37,9 @@ export function createLazyScreen({ load, presentation }: RouteDefinition<RouteNa
 
     return (
       <ErrorBoundary onRetry={retryLoad} onBack={hasPreviousScreen ? props.navigation.goBack : undefined}>
-        <SheetContext value={isSheet}><Suspense fallback={loadingFallback}>{createElement(component, props)}</Suspense></SheetContext>
+        <SheetContext value={isSheet}>
+          <Suspense fallback={loadingFallback}>{createElement(component, props)}</Suspense>
+        </SheetContext>
       </ErrorBoundary>
     );
   };

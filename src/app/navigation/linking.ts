@@ -28,7 +28,9 @@ function createTabState(route: Route, params: object | undefined, role: AppRole)
   const root = [route.name, ...route.tabRoots].find((name) => findTab(role, name)) ?? 'Home';
   const screen = { name: route.name, params };
   const stack = { routes: root === route.name ? [screen] : [{ name: root }, screen] };
-  return { routes: [{ name: TABS_ROUTE_NAME, state: { routes: [{ name: getTabRouteName(root), state: stack }] } }] };
+  return {
+    routes: [{ name: TABS_ROUTE_NAME, state: { routes: [{ name: getTabRouteName(root), state: stack }] } }],
+  };
 }
 
 /** Returns undefined, which opens the first screen, when the path is unknown or not for this user. */

@@ -10,6 +10,11 @@ export const SCREEN_OPTIONS = { headerShown: false };
 
 export function renderScreens(routes: Route[]) {
   return routes.map(({ name, component, presentation }) => (
-    <NativeStack.Screen key={name} name={name} component={component as ComponentType} options={{ presentation }} />
+    <NativeStack.Screen
+      key={name}
+      name={name}
+      component={component as ComponentType}
+      options={{ presentation }}
+    />
   ));
 }

@@ -21,7 +21,10 @@ function listPlaceholdersByKey(texts: object): Record<string, string[]> {
   return Object.fromEntries(
     flattenTexts(texts)
       // A singular form can spell out its count in one language only.
-      .map(([key, text]) => [key, listPlaceholders(key.endsWith('_one') ? text.replace('{{count}}', '') : text)]),
+      .map(([key, text]) => [
+        key,
+        listPlaceholders(key.endsWith('_one') ? text.replace('{{count}}', '') : text),
+      ]),
   );
 }
 

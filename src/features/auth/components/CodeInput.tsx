@@ -26,7 +26,10 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
     <View>
       <View aria-hidden style={styles.cells}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.cell, index === activeIndex && styles.active, isInvalid && styles.invalid]}>
+          <View
+            key={index}
+            style={[styles.cell, index === activeIndex && styles.active, isInvalid && styles.invalid]}
+          >
             <Text variant="headline" maxFontSizeMultiplier={1.3}>
               {value[index]}
             </Text>

@@ -8,7 +8,10 @@ export function useCountdown(durationSeconds: number) {
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setInterval(() => setRemainingSeconds(Math.max(0, Math.round((endsAt - Date.now()) / 1000))), 1000);
+    const timer = setInterval(
+      () => setRemainingSeconds(Math.max(0, Math.round((endsAt - Date.now()) / 1000))),
+      1000,
+    );
     return () => clearInterval(timer);
   }, [endsAt, isRunning]);
 

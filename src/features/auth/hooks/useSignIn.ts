@@ -18,7 +18,9 @@ export function useSignIn() {
   }
 
   async function verifyCode(address: SignInAddress, code: string, createCompany: boolean): Promise<void> {
-    const session = await postVerification({ codeVerification: { ...address, code, createCompany } }).unwrap();
+    const session = await postVerification({
+      codeVerification: { ...address, code, createCompany },
+    }).unwrap();
     dispatch(companySetupPendingChanged(createCompany || session.memberships.length === 0));
     await dispatch(startSession(session));
   }

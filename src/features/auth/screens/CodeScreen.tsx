@@ -66,7 +66,12 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
 
   const backButton = (
     <Row>
-      <IconButton icon="chevron-back" variant="onHeader" label={t('common:actions.back')} onPress={navigation.goBack} />
+      <IconButton
+        icon="chevron-back"
+        variant="onHeader"
+        label={t('common:actions.back')}
+        onPress={navigation.goBack}
+      />
     </Row>
   );
 

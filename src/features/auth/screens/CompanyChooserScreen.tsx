@@ -55,7 +55,12 @@ export default function CompanyChooserScreen({ navigation }: ScreenProps<'Compan
           illustration="people"
           title={t('companies.emptyTitle')}
           message={t('companies.emptyMessage')}
-          action={{ label: t('companies.checkAgain'), variant: 'text', loading: query.isFetching, onPress: query.refetch }}
+          action={{
+            label: t('companies.checkAgain'),
+            variant: 'text',
+            loading: query.isFetching,
+            onPress: query.refetch,
+          }}
         />
       ) : (
         <ListGroup>
@@ -79,7 +84,9 @@ export default function CompanyChooserScreen({ navigation }: ScreenProps<'Compan
         label={t('createCompany')}
         onPress={() => navigation.navigate('CompanySetup')}
       />
-      {!session.member && <Button variant="text" label={t('companies.signOut')} onPress={() => dispatch(signOut())} />}
+      {!session.member && (
+        <Button variant="text" label={t('companies.signOut')} onPress={() => dispatch(signOut())} />
+      )}
     </Screen>
   );
 }

@@ -37,7 +37,9 @@ test('Create company sends the code at once when the address is filled in', asyn
   const { navigate } = renderWelcome();
   await submitAddress('9876543210', 'Create company');
 
-  await waitFor(() => expect(navigate).toHaveBeenCalledWith('Code', expect.objectContaining({ createCompany: true })));
+  await waitFor(() =>
+    expect(navigate).toHaveBeenCalledWith('Code', expect.objectContaining({ createCompany: true })),
+  );
 });
 
 test('Create company asks for the address first when it is empty', async () => {
@@ -46,7 +48,9 @@ test('Create company asks for the address first when it is empty', async () => {
   expect(screen.getByText('Create your company')).toBeOnTheScreen();
 
   await submitAddress('9876543210');
-  await waitFor(() => expect(navigate).toHaveBeenCalledWith('Code', expect.objectContaining({ createCompany: true })));
+  await waitFor(() =>
+    expect(navigate).toHaveBeenCalledWith('Code', expect.objectContaining({ createCompany: true })),
+  );
 });
 
 test.each([
