@@ -1,3 +1,8 @@
 package httpapi
 
-type FilesServices struct{}
+import "kaamkaaj/internal/payrollfile"
+
+// FilesServices holds the services behind slips and payroll exports.
+type FilesServices struct {
+	PayrollFiles *payrollfile.Service
+}

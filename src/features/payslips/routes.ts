@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { ALL_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -7,4 +7,7 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const payslipsRoutes: RouteDefinitions = {};
+export const payslipsRoutes: RouteDefinitions = {
+  MySalary: { path: 'salary', roles: ALL_ROLES, load: () => import('./screens/MySalaryScreen') },
+  Payslip: { path: 'slips/:payslipId', roles: ALL_ROLES, load: () => import('./screens/PayslipScreen') },
+};

@@ -1,4 +1,4 @@
 export default {
-  codes: {},
+  codes: { RUN_NOT_FINALISED: 'Finalise this payroll first. Its files are ready after that.' },
   fields: {},
 };
