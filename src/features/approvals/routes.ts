@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { MANAGER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -6,4 +6,6 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const approvalsRoutes: RouteDefinitions = {};
+export const approvalsRoutes: RouteDefinitions = {
+  Approvals: { path: 'approvals', roles: MANAGER_ROLES, load: () => import('./screens/ApprovalsScreen') },
+};

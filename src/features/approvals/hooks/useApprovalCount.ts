@@ -1,4 +1,6 @@
+//AUTO
 /** The number on the Approvals tab. Only mounted for the owner and HR. */
 export function useApprovalCount(): number {
-  return 0;
+  const { currentData } = usePendingRequests();
+  return currentData ? Object.values(currentData).reduce((count, { items }) => count + items.length, 0) : 0;
 }

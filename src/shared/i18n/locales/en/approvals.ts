@@ -7,6 +7,7 @@ export default {
   empty: {
     title: 'Nothing is waiting',
     message: 'Leave requests and attendance corrections from your team will appear here.',
+    action: 'See who is away',
   },
   askedOn: 'Asked: {{date}}',
   approve: 'Approve',

@@ -1,0 +1,19 @@
+//AUTO
+export interface InboxEntry {
+  kind: RequestKind;
+  id: string;
+  createdAt: string;
+  card: ReactElement;
+}
+
+function createEntry(kind: RequestKind, { id, createdAt }: { id: string; createdAt: string }, card: ReactElement): InboxEntry {
+  return { kind, id, createdAt, card };
+}
+
+/** Merges the requests of every kind, oldest first. */
+export function listInboxEntries({ leave, correction }: PendingRequests): InboxEntry[] {
+  return [
+    ...leave.items.map((approval) => createEntry('leave', approval.request, <LeaveApprovalCard approval={approval} />)),
+    ...correction.items.map((request) => createEntry('correction', request, <CorrectionApprovalCard request={request} />)),
+  ].sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+}

@@ -1,0 +1,32 @@
+//AUTO
+interface DayCountNoticeProps {
+  query: QueryResult<LeavePreview>;
+  isPaid: boolean;
+}
+
+/** The server's count of the chosen dates, or the reason why it would refuse them. */
+export function DayCountNotice({ query, isPaid }: DayCountNoticeProps) {
+  const { t } = useTranslation(['leave', 'common']);
+  const { formatDays } = useFormat();
+  const getErrorText = useErrorText();
+  const preview = query.currentData;
+
+  if (!preview) {
+    if (!query.error || query.isFetching) return <Notice tone="neutral" icon="hourglass-outline" message={t('request.counting')} />;
+    return <Notice tone="warning" message={getErrorText(query.error)} action={{ label: t('common:actions.retry'), onPress: query.refetch }} />;
+  }
+
+  const title = preview.days > 0 ? t('request.counted', { days: formatDays(preview.days) }) : undefined;
+  if (preview.refusal) {
+    const { code, params } = preview.refusal;
+    return <Notice tone="danger" title={title} message={getErrorText(createApiError(code, { params }))} />;
+  }
+
+  const notes = [t(isPaid ? 'request.paidNote' : 'request.unpaidNote')];
+  if (preview.excludedDays > 0) notes.unshift(t('request.excluded', { count: preview.excludedDays }));
+  return (
+    <View aria-live="polite">
+      <Notice tone={isPaid ? 'primary' : 'warning'} icon="calendar-outline" title={title} message={notes.join(' ')} />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+//AUTO
+/** One request in a member's history. */
+export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
+  const { t } = useTranslation('leave');
+  const getErrorText = useErrorText();
+  const [cancelRequest, { isLoading }] = useCancelLeaveRequestMutation();
+  const dates = formatDateRange(request.from, request.to);
+  const tone = STATUS_TONES[request.status];
+
+  async function confirmCancellation() {
+    const isConfirmed = await confirmAction({
+      title: t('cancellation.title'),
+      message: t('cancellation.message', { dates }),
+      confirmLabel: t('cancellation.action'),
+      cancelLabel: t('cancellation.keep'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const { error } = await cancelRequest({ id: request.id });
+    if (error) showToast(getErrorText(error), 'danger');
+    else showToast(t('cancellation.done'));
+  }
+
+  return (
+    <Card gap="sm" aria-label={dates}>
+      <Row align="flex-start" gap="sm">
+        <Stack fill>
+          <LeaveSummary request={request} />
+        </Stack>
+        <Pill label={t(`statuses.${request.status}`)} tone={tone} />
+      </Row>
+      {(request.reason !== '' || request.canCancel) && (
+        <Row justify="space-between" gap="sm" style={request.canCancel && styles.actionRow}>
+          <Text variant="small" style={styles.reason}>
+            {request.reason}
+          </Text>
+          {request.canCancel && (
+            <Button variant="text" size="small" tone="danger" label={t('cancellation.action')} loading={isLoading} onPress={confirmCancellation} />
+          )}
+        </Row>
+      )}
+      {request.comment !== null && (
+        <Notice tone="neutral" icon="chatbubble-outline" message={t('history.comment', { comment: request.comment })} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { flex: 1 },
+  // The text button's touch target reaches into the card's padding.
+  actionRow: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+});

@@ -1,0 +1,17 @@
+//AUTO
+/** The dates of a request above its type and length. */
+export function LeaveSummary({ request }: { request: LeaveRequest }) {
+  const { t } = useTranslation('leave');
+  const { formatDays, formatDateWithWeekday } = useFormat();
+  const typeName = useLeaveTypeName()(request.typeName);
+  const length = request.halfDay && request.days > 0 ? t('halfDay') : formatDays(request.days);
+
+  return (
+    <Stack gap="none">
+      <Text variant="bodyStrong">
+        {request.from === request.to ? formatDateWithWeekday(request.from) : formatDateRange(request.from, request.to)}
+      </Text>
+      <Text variant="small" color="textSecondary">{`${typeName} · ${length}`}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,57 @@
+//AUTO
+interface LeaveTypeTilesProps {
+  balances: LeaveBalance[];
+  value: string;
+  onChange: (typeId: string) => void;
+}
+
+/** A choice of leave type that shows how many days of each can still be requested. */
+export function LeaveTypeTiles({ balances, value, onChange }: LeaveTypeTilesProps) {
+  const { t } = useTranslation('leave');
+  const styles = useStyles();
+  const getTypeName = useLeaveTypeName();
+
+  if (balances.length === 0) return <Notice tone="warning" message={t('balance.noTypes')} />;
+  return (
+    <Row wrap gap="sm" align="stretch" role="radiogroup" aria-label={t('request.type')}>
+      {balances.map(({ typeId, name, available }) => {
+        const isSelected = typeId === value;
+        const color = isSelected ? 'primary' : 'text';
+        return (
+          <Touchable key={typeId} role="radio" aria-checked={isSelected} onPress={() => onChange(typeId)} style={[styles.tile, isSelected && styles.selected]}>
+            <Text variant="smallStrong" color={color} align="center">
+              {getTypeName(name)}
+            </Text>
+            <View style={styles.figure}>
+              {available === null ? (
+                <Icon name="infinite-outline" size={26} color={color} />
+              ) : (
+                <Text variant="headline" color={color}>
+                  {available}
+                </Text>
+              )}
+            </View>
+            <Text variant="caption" color="textSecondary" align="center">
+              {t(available === null ? 'balance.noLimit' : 'request.available')}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '28%',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field,
+    borderWidth: 2,
+    borderColor: colors.track,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  figure: { flexGrow: 1, justifyContent: 'center' },
+}));

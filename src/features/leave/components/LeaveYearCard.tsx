@@ -1,0 +1,38 @@
+//AUTO
+const LEAVE_YEARS: LeaveYear[] = ['calendar', 'financial'];
+
+/** The company's leave year, which only the owner can change. */
+export function LeaveYearCard({ leaveYear }: { leaveYear: LeaveYear }) {
+  const { t } = useTranslation('leave');
+  const getErrorText = useErrorText();
+  const isOwner = useCurrentMember().appRole === 'owner';
+  const [updateCompany] = useUpdateCompanyMutation();
+
+  async function changeLeaveYear(selected: LeaveYear) {
+    if (selected === leaveYear) return;
+    const isConfirmed = await confirmAction({
+      title: t('year.changeTitle'),
+      message: t('year.changeMessage', { period: t(`year.options.${selected}`) }),
+      confirmLabel: t('year.change'),
+    });
+    if (!isConfirmed) return;
+    const { error } = await updateCompany({ companyUpdate: { leaveYear: selected } });
+    if (error) showToast(getErrorText(error), 'danger');
+    else showToast(t('year.changed'));
+  }
+
+  return (
+    <FormSection title={t('year.heading')} description={t('year.hint')}>
+      {isOwner ? (
+        <OptionList
+          label={t('year.heading')}
+          options={LEAVE_YEARS.map((value) => ({ value, label: t(`year.options.${value}`) }))}
+          value={leaveYear}
+          onChange={(selected) => void changeLeaveYear(selected)}
+        />
+      ) : (
+        <Text variant="bodyStrong">{t(`year.options.${leaveYear}`)}</Text>
+      )}
+    </FormSection>
+  );
+}

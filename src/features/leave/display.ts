@@ -1,0 +1,12 @@
+//AUTO
+export const STATUS_TONES: Record<LeaveStatus, Tone> = {
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'danger',
+  cancelled: 'neutral',
+};
+
+/** "2026" for a calendar year, and "2026–27" for April to March. */
+export function formatLeaveYear({ year, to }: LeavePeriod): string {
+  return to.startsWith(String(year)) ? String(year) : `${year}–${to.slice(2, 4)}`;
+}

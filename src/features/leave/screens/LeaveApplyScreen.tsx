@@ -1,0 +1,5 @@
+//AUTO
+export default function LeaveApplyScreen({ route }: ScreenProps<'LeaveApply'>) {
+  const { id } = useCurrentMember();
+  return <LeaveRequestForm initialMemberId={route.params?.memberId ?? id} />;
+}

@@ -1,0 +1,74 @@
+//AUTO
+export default function LeaveStatementScreen({ route }: ScreenProps<'LeaveStatement'>) {
+  const { t } = useTranslation(['leave', 'common']);
+  const caller = useCurrentMember();
+  const { typeId, memberId = caller.id } = route.params;
+  const isOwnLeave = memberId === caller.id;
+  const [year, setYear] = useState<number>();
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const query = useGetLeaveStatementQuery({ typeId, memberId, year });
+  const member = useGetMemberQuery(isOwnLeave ? skipToken : { id: memberId }).currentData;
+
+  // `data` outlives a change of year, so the switcher stays while the next statement loads.
+  const period = query.data?.period;
+  const statement = query.currentData;
+  const mayAdjust = caller.appRole === 'owner' || (caller.appRole === 'hr' && !isOwnLeave);
+  const canAdjust = mayAdjust && statement !== undefined && statement.summary.balance !== null;
+
+  return (
+    <Screen
+      narrow
+      title={t('statement.title')}
+      onRefresh={query.refetch}
+      footer={canAdjust && <Button icon="create-outline" label={t('adjustment.title')} onPress={() => setIsAdjusting(true)} />}
+    >
+      {period && (
+        <PeriodSwitcher
+          title={formatLeaveYear(period)}
+          previous={{ label: t('common:calendar.previousYear'), onPress: () => setYear((year ?? period.year) - 1) }}
+          next={{ label: t('common:calendar.nextYear'), onPress: () => setYear((year ?? period.year) + 1) }}
+        />
+      )}
+      <QueryState query={query} skeleton={<CardSkeleton lineCount={6} />}>
+        {({ summary, lines }) => (
+          <>
+            <SummaryCard summary={summary} memberName={member?.name} />
+            <SectionHeading title={t('statement.heading')} />
+            {lines.length === 0 ? (
+              <EmptyState compact illustration="calendar" title={t('statement.empty')} />
+            ) : (
+              <ListGroup>
+                {lines.map((line, index) => (
+                  <StatementLineRow key={index} line={line} />
+                ))}
+              </ListGroup>
+            )}
+          </>
+        )}
+      </QueryState>
+      {isAdjusting && statement && <AdjustmentSheet memberId={memberId} statement={statement} onClose={() => setIsAdjusting(false)} />}
+    </Screen>
+  );
+}
+
+function SummaryCard({ summary, memberName }: { summary: LeaveBalance; memberName?: string }) {
+  const { t } = useTranslation('leave');
+  const { formatDays } = useFormat();
+  const typeName = useLeaveTypeName()(summary.name);
+
+  return (
+    <Card variant="lead" gap="md">
+      <Stack gap="none">
+        <Text color="textSecondary">{memberName ? `${memberName} · ${typeName}` : typeName}</Text>
+        <Text variant="display">
+          {summary.balance === null ? t('balance.noLimit') : t('statement.runningBalance', { days: formatDays(summary.balance) })}
+        </Text>
+      </Stack>
+      <Row wrap gap="sm" align="stretch">
+        {summary.entitlement !== null && <StatTile variant="tinted" tone="success" value={summary.entitlement} label={t('statement.granted')} />}
+        <StatTile variant="tinted" tone="primary" value={summary.used} label={t('statement.taken')} />
+        <StatTile variant="tinted" tone="warning" value={summary.pending} label={t('statement.pending')} />
+      </Row>
+    </Card>
+  );
+}

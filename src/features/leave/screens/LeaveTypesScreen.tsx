@@ -1,0 +1,50 @@
+//AUTO
+export default function LeaveTypesScreen({ navigation }: ScreenProps<'LeaveTypes'>) {
+  const { t } = useTranslation('leave');
+  const { formatDays } = useFormat();
+  const getTypeName = useLeaveTypeName();
+  const query = combineQueries({ types: useListLeaveTypesQuery({}), company: useGetCompanyQuery() });
+
+  function describePolicy({ unlimited, annualQuota, accrual, carryForwardLimit }: LeaveType): string {
+    if (unlimited) return t('balance.noLimit');
+    const parts = [t('types.perYear', { days: formatDays(annualQuota) })];
+    if (accrual === 'monthly') parts.push(t('types.earnedMonthly'));
+    if (carryForwardLimit > 0) parts.push(t('types.carriesForward', { days: formatDays(carryForwardLimit) }));
+    return parts.join(', ');
+  }
+
+  return (
+    <Screen
+      narrow
+      title={t('types.title')}
+      onRefresh={query.refetch}
+      floatingAction={{ label: t('types.add'), onPress: () => navigation.navigate('LeaveTypeForm') }}
+    >
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {({ types, company }) => (
+          <>
+            {types.items.length === 0 ? (
+              <EmptyState illustration="calendar" title={t('types.emptyTitle')} message={t('types.emptyMessage')} />
+            ) : (
+              <ListGroup>
+                {types.items.map((type) => (
+                  <ListRow
+                    key={type.id}
+                    icon="calendar-outline"
+                    tone={type.paid ? 'primary' : 'neutral'}
+                    title={getTypeName(type.name)}
+                    subtitle={describePolicy(type)}
+                    trailing={<Pill label={t(type.paid ? 'types.paid' : 'types.unpaid')} tone={type.paid ? 'success' : 'neutral'} />}
+                    showChevron
+                    onPress={() => navigation.navigate('LeaveTypeForm', { typeId: type.id })}
+                  />
+                ))}
+              </ListGroup>
+            )}
+            <LeaveYearCard leaveYear={company.leaveYear} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

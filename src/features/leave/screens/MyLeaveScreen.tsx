@@ -1,0 +1,23 @@
+//AUTO
+export default function MyLeaveScreen({ navigation }: ScreenProps<'MyLeave'>) {
+  const { t } = useTranslation('leave');
+  const balances = useListLeaveBalancesQuery({});
+  const requests = usePagedList(api.endpoints.listLeaveRequests, {});
+  const period = balances.currentData?.period;
+
+  return (
+    <ListScreen
+      header={<HeaderBlock overlap title={t('title')} subtitle={period && t('balance.period', { year: formatLeaveYear(period) })} />}
+      query={requests}
+      onRefresh={() => Promise.all([balances.refetch(), requests.refetch()])}
+      getKey={(request) => request.id}
+      renderItem={(request) => <LeaveRequestCard key={request.id} request={request} />}
+      skeleton={<ListSkeleton rowCount={3} />}
+      empty={<EmptyState compact illustration="calendar" title={t('history.emptyTitle')} message={t('history.emptyMessage')} />}
+      floatingAction={{ label: t('applyForLeave'), onPress: () => navigation.navigate('LeaveApply') }}
+    >
+      <BalanceRings query={balances} />
+      <SectionHeading title={t('history.heading')} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,56 @@
+//AUTO
+export default function TeamCalendarScreen({ navigation }: ScreenProps<'TeamCalendar'>) {
+  const { t } = useTranslation('leave');
+  const { formatDateWithWeekday } = useFormat();
+  const [date, setDate] = useState(getToday);
+  const month = toMonth(date);
+  const query = useGetLeaveCalendarQuery({ month });
+  const calendar = query.currentData;
+  const holidayName = calendar?.days.find((day) => day.date === date)?.holidayName;
+
+  function changeMonth(selected: string) {
+    setDate(selected === getCurrentMonth() ? getToday() : `${selected}-01`);
+  }
+
+  return (
+    <ListScreen
+      narrow
+      title={t('calendar.title')}
+      query={{ ...query, currentData: calendar && { items: calendar.absences.filter(({ dates }) => dates.includes(date)) } }}
+      getKey={(absence) => absence.requestId}
+      renderItem={(absence) => (
+        <AbsenceCard absence={absence} onPress={() => navigation.navigate('EmployeeDetail', { memberId: absence.memberId, tab: 'leave' })} />
+      )}
+      skeleton={<CardSkeleton lineCount={9} />}
+      empty={<EmptyState compact illustration="people" title={t('calendar.nobodyAway')} />}
+      floatingAction={{ label: t('recordLeave'), onPress: () => navigation.navigate('LeaveRecord', { date }) }}
+    >
+      <MonthSwitcher month={month} onChange={changeMonth} />
+      {calendar && (
+        <>
+          <AbsenceGrid days={calendar.days} selectedDate={date} onSelect={setDate} />
+          <SectionHeading title={formatDateWithWeekday(date)} />
+        </>
+      )}
+      {holidayName !== undefined && <Notice tone="holiday" icon="sparkles-outline" message={holidayName} />}
+    </ListScreen>
+  );
+}
+
+function AbsenceCard({ absence, onPress }: { absence: LeaveAbsence; onPress: () => void }) {
+  const { t } = useTranslation('leave');
+  const typeName = useLeaveTypeName()(absence.typeName);
+  const length = absence.halfDay ? t('halfDay') : formatDateRange(absence.from, absence.to);
+
+  return (
+    <Card variant="flush">
+      <ListRow
+        leading={<Avatar name={absence.memberName} />}
+        title={absence.memberName}
+        subtitle={`${typeName} · ${length}`}
+        trailing={absence.status === 'pending' && <Pill label={t('statuses.pending')} tone={STATUS_TONES.pending} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
