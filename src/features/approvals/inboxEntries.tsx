@@ -1,4 +1,10 @@
-//AUTO
+import type { ReactElement } from 'react';
+
+import { CorrectionApprovalCard } from '@/features/attendance/components/CorrectionApprovalCard';
+import { LeaveApprovalCard } from '@/features/leave/components/LeaveApprovalCard';
+
+import type { PendingRequests, RequestKind } from './hooks/usePendingRequests';
+
 export interface InboxEntry {
   kind: RequestKind;
   id: string;
@@ -6,14 +12,22 @@ export interface InboxEntry {
   card: ReactElement;
 }
 
-function createEntry(kind: RequestKind, { id, createdAt }: { id: string; createdAt: string }, card: ReactElement): InboxEntry {
+function createEntry(
+  kind: RequestKind,
+  { id, createdAt }: { id: string; createdAt: string },
+  card: ReactElement,
+): InboxEntry {
   return { kind, id, createdAt, card };
 }
 
 /** Merges the requests of every kind, oldest first. */
 export function listInboxEntries({ leave, correction }: PendingRequests): InboxEntry[] {
   return [
-    ...leave.items.map((approval) => createEntry('leave', approval.request, <LeaveApprovalCard approval={approval} />)),
-    ...correction.items.map((request) => createEntry('correction', request, <CorrectionApprovalCard request={request} />)),
+    ...leave.items.map((approval) =>
+      createEntry('leave', approval.request, <LeaveApprovalCard approval={approval} />),
+    ),
+    ...correction.items.map((request) =>
+      createEntry('correction', request, <CorrectionApprovalCard request={request} />),
+    ),
   ].sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
 }

@@ -1,4 +1,6 @@
-//AUTO
+import type { Tone } from '@/shared/theme/themes';
+import type { LeavePeriod, LeaveStatus } from '@/store/api';
+
 export const STATUS_TONES: Record<LeaveStatus, Tone> = {
   pending: 'warning',
   approved: 'success',

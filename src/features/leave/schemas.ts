@@ -1,4 +1,9 @@
-//AUTO
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { isValidDate } from '@/shared/format/date';
+import { optionalText, requiredDate, requiredNumber } from '@/shared/forms/schemas';
+
 export const MAX_REASON_LENGTH = 500;
 const MAX_DAY_COUNT = 366;
 
@@ -19,7 +24,10 @@ export function createRequestSchema(t: TFunction<'leave'>) {
     })
     .overwrite((values) => (values.halfDay ? { ...values, to: values.from } : values))
     .refine(({ to }) => isValidDate(to), { path: ['to'], params: { rule: 'date' } })
-    .refine(({ from, to }) => !isValidDate(from) || to >= from, { path: ['to'], message: t('request.endsTooEarly') });
+    .refine(({ from, to }) => !isValidDate(from) || to >= from, {
+      path: ['to'],
+      message: t('request.endsTooEarly'),
+    });
 }
 
 export type RequestValues = z.infer<ReturnType<typeof createRequestSchema>>;

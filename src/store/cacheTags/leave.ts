@@ -1,3 +1,19 @@
-import type { CacheTags } from './cacheTags';
+import type { CacheTag, CacheTags } from './cacheTags';
 
-export const leaveCacheTags: CacheTags = {};
+/** Counted days and balances are derived from these, so a change to any of them changes what leave shows. */
+const BALANCE_SOURCES: CacheTag[] = ['LeaveTypes', 'Company', 'Holidays', 'Shifts', 'Members', 'Attendance'];
+
+/** Approved leave decides day statuses and pay. */
+const LEAVE_EFFECTS: CacheTag[] = ['Attendance', 'Payroll'];
+
+export const leaveCacheTags: CacheTags = {
+  listLeaveBalances: BALANCE_SOURCES,
+  getLeaveStatement: BALANCE_SOURCES,
+  listLeaveRequests: BALANCE_SOURCES,
+  listLeaveApprovals: BALANCE_SOURCES,
+  getLeaveCalendar: BALANCE_SOURCES,
+  previewLeaveRequest: BALANCE_SOURCES,
+  createLeaveRequest: LEAVE_EFFECTS,
+  decideLeaveRequest: LEAVE_EFFECTS,
+  cancelLeaveRequest: LEAVE_EFFECTS,
+};

@@ -1,4 +1,5 @@
-//AUTO
+import { usePendingRequests } from './usePendingRequests';
+
 /** The number on the Approvals tab. Only mounted for the owner and HR. */
 export function useApprovalCount(): number {
   const { currentData } = usePendingRequests();

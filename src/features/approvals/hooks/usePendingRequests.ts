@@ -1,4 +1,6 @@
-//AUTO
+import { combineQueries } from '@/shared/components/queryResult';
+import { useListLeaveApprovalsQuery, useListPendingCorrectionRequestsQuery } from '@/store/api';
+
 /** The oldest requests of each kind. Any beyond the limit arrive as these are decided. */
 const PAGE = { limit: 500 };
 

@@ -1,4 +1,21 @@
-//AUTO
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/shared/components/Card';
+import { Donut, type ChartSegment } from '@/shared/components/Donut';
+import type { QueryResult } from '@/shared/components/queryResult';
+import { QueryState } from '@/shared/components/QueryState';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import type { Tone } from '@/shared/theme/themes';
+import { radii, spacing } from '@/shared/theme/tokens';
+import type { LeaveBalance, LeaveBalanceList } from '@/store/api';
+
+import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
+
 interface BalanceRingsProps {
   query: QueryResult<LeaveBalanceList>;
   /** Omitted for the caller's own balances. */
@@ -46,11 +63,18 @@ interface BalanceRingProps {
   onPress: () => void;
 }
 
-function BalanceRing({ balance: { balance, entitlement, used, pending, ...type }, tone, columnCount, onPress }: BalanceRingProps) {
+function BalanceRing({
+  balance: { balance, entitlement, used, pending, ...type },
+  tone,
+  columnCount,
+  onPress,
+}: BalanceRingProps) {
   const { t } = useTranslation('leave');
   const name = useLeaveTypeName()(type.name);
   const isUnlimited = balance === null || entitlement === null;
-  const label = isUnlimited ? t('balance.unlimitedLabel', { name, used }) : t('balance.limitedLabel', { name, balance, entitlement });
+  const label = isUnlimited
+    ? t('balance.unlimitedLabel', { name, used })
+    : t('balance.limitedLabel', { name, balance, entitlement });
   const segments: ChartSegment[] = isUnlimited
     ? []
     : [
@@ -62,7 +86,12 @@ function BalanceRing({ balance: { balance, entitlement, used, pending, ...type }
     <Touchable aria-label={label} onPress={onPress} style={[styles.ring, { width: `${100 / columnCount}%` }]}>
       <View aria-hidden>
         <Donut label={label} segments={segments} total={entitlement ?? 0} size={RING_SIZE}>
-          <Text variant="title" color={!isUnlimited && balance < 0 ? 'danger' : 'text'} maxFontSizeMultiplier={1.1} style={styles.figure}>
+          <Text
+            variant="title"
+            color={!isUnlimited && balance < 0 ? 'danger' : 'text'}
+            maxFontSizeMultiplier={1.1}
+            style={styles.figure}
+          >
             {balance ?? used}
           </Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>

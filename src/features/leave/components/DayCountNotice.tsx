@@ -1,4 +1,13 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/shared/components/Notice';
+import type { QueryResult } from '@/shared/components/queryResult';
+import { useFormat } from '@/shared/format/useFormat';
+import { useErrorText } from '@/shared/i18n/useErrorText';
+import type { LeavePreview } from '@/store/api';
+import { createApiError } from '@/store/apiError';
+
 interface DayCountNoticeProps {
   query: QueryResult<LeavePreview>;
   isPaid: boolean;
@@ -12,8 +21,15 @@ export function DayCountNotice({ query, isPaid }: DayCountNoticeProps) {
   const preview = query.currentData;
 
   if (!preview) {
-    if (!query.error || query.isFetching) return <Notice tone="neutral" icon="hourglass-outline" message={t('request.counting')} />;
-    return <Notice tone="warning" message={getErrorText(query.error)} action={{ label: t('common:actions.retry'), onPress: query.refetch }} />;
+    if (!query.error || query.isFetching)
+      return <Notice tone="neutral" icon="hourglass-outline" message={t('request.counting')} />;
+    return (
+      <Notice
+        tone="warning"
+        message={getErrorText(query.error)}
+        action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+      />
+    );
   }
 
   const title = preview.days > 0 ? t('request.counted', { days: formatDays(preview.days) }) : undefined;
@@ -26,7 +42,12 @@ export function DayCountNotice({ query, isPaid }: DayCountNoticeProps) {
   if (preview.excludedDays > 0) notes.unshift(t('request.excluded', { count: preview.excludedDays }));
   return (
     <View aria-live="polite">
-      <Notice tone={isPaid ? 'primary' : 'warning'} icon="calendar-outline" title={title} message={notes.join(' ')} />
+      <Notice
+        tone={isPaid ? 'primary' : 'warning'}
+        icon="calendar-outline"
+        title={title}
+        message={notes.join(' ')}
+      />
     </View>
   );
 }

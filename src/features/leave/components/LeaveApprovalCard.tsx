@@ -1,4 +1,14 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+
+import { ApprovalCard } from '@/features/approvals/components/ApprovalCard';
+import { Icon, type IconName } from '@/shared/components/Icon';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useFormat } from '@/shared/format/useFormat';
+import { useDecideLeaveRequestMutation, type LeaveApproval } from '@/store/api';
+
+import { LeaveSummary } from './LeaveSummary';
+
 export function LeaveApprovalCard({ approval }: { approval: LeaveApproval }) {
   const { t } = useTranslation(['leave', 'approvals']);
   const { formatDays } = useFormat();
@@ -22,7 +32,9 @@ export function LeaveApprovalCard({ approval }: { approval: LeaveApproval }) {
       <LeaveSummary request={request} />
       <Stack gap="xs">
         {request.reason !== '' && <Fact icon="chatbubble-outline" text={request.reason} />}
-        {balance !== null && <Fact icon="pie-chart-outline" text={t('approval.balance', { days: formatDays(balance) })} />}
+        {balance !== null && (
+          <Fact icon="pie-chart-outline" text={t('approval.balance', { days: formatDays(balance) })} />
+        )}
         {!request.paid && <Fact icon="wallet-outline" text={t('request.unpaidNote')} />}
         <Fact icon="people-outline" text={describeColleagues()} isWarning={awayCount > 0} />
       </Stack>

@@ -1,4 +1,22 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { confirmAction } from '@/shared/components/confirm';
+import { Notice } from '@/shared/components/Notice';
+import { Pill } from '@/shared/components/Pill';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { showToast } from '@/shared/components/toast';
+import { formatDateRange } from '@/shared/format/date';
+import { useErrorText } from '@/shared/i18n/useErrorText';
+import { spacing } from '@/shared/theme/tokens';
+import { useCancelLeaveRequestMutation, type LeaveRequest } from '@/store/api';
+
+import { STATUS_TONES } from '../display';
+import { LeaveSummary } from './LeaveSummary';
+
 /** One request in a member's history. */
 export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
   const { t } = useTranslation('leave');
@@ -35,12 +53,23 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
             {request.reason}
           </Text>
           {request.canCancel && (
-            <Button variant="text" size="small" tone="danger" label={t('cancellation.action')} loading={isLoading} onPress={confirmCancellation} />
+            <Button
+              variant="text"
+              size="small"
+              tone="danger"
+              label={t('cancellation.action')}
+              loading={isLoading}
+              onPress={confirmCancellation}
+            />
           )}
         </Row>
       )}
       {request.comment !== null && (
-        <Notice tone="neutral" icon="chatbubble-outline" message={t('history.comment', { comment: request.comment })} />
+        <Notice
+          tone="neutral"
+          icon="chatbubble-outline"
+          message={t('history.comment', { comment: request.comment })}
+        />
       )}
     </Card>
   );

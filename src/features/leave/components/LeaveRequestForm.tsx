@@ -1,4 +1,32 @@
-//AUTO
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MemberPicker } from '@/features/employees/components/MemberPicker';
+import { FieldFrame } from '@/shared/components/FieldFrame';
+import { QueryState } from '@/shared/components/QueryState';
+import { CardSkeleton } from '@/shared/components/Skeleton';
+import { showToast } from '@/shared/components/toast';
+import { getToday } from '@/shared/format/date';
+import { FormScreen } from '@/shared/forms/FormScreen';
+import { FormSection } from '@/shared/forms/FormSection';
+import { TextField } from '@/shared/forms/TextField';
+import { useAppForm } from '@/shared/forms/useAppForm';
+import { useField } from '@/shared/forms/useField';
+import {
+  useCreateLeaveRequestMutation,
+  useListLeaveBalancesQuery,
+  usePreviewLeaveRequestQuery,
+} from '@/store/api';
+import { useCurrentMember } from '@/store/useSession';
+
+import { createRequestSchema, MAX_REASON_LENGTH, type RequestValues } from '../schemas';
+import { DayCountNotice } from './DayCountNotice';
+import { LeaveDateFields } from './LeaveDateFields';
+import { LeaveTypeTiles } from './LeaveTypeTiles';
+
 interface LeaveRequestFormProps {
   /** The caller's id to apply; another id, or an empty one, to record leave as a manager. */
   initialMemberId: string;
@@ -15,7 +43,14 @@ export function LeaveRequestForm({ initialMemberId, initialDate = getToday() }: 
 
   const form = useAppForm({
     schema,
-    defaultValues: { memberId: initialMemberId, typeId: '', from: initialDate, to: initialDate, halfDay: false, reason: '' },
+    defaultValues: {
+      memberId: initialMemberId,
+      typeId: '',
+      from: initialDate,
+      to: initialDate,
+      halfDay: false,
+      reason: '',
+    },
     onSubmit: async (values) => {
       await createRequest({ leaveRequestInput: values }).unwrap();
       showToast(t(isRecording ? 'request.recorded' : 'request.sent'));
@@ -29,11 +64,16 @@ export function LeaveRequestForm({ initialMemberId, initialDate = getToday() }: 
   const memberId = memberField.value;
   const balances = useListLeaveBalancesQuery(memberId ? { memberId } : skipToken);
   const selectedType = balances.currentData?.items.find(({ typeId }) => typeId === typeField.value);
-  const { data: draft } = schema.safeParse({ memberId, typeId: typeField.value, from, to, halfDay, reason: '' });
-  // The saved request would overlap itself, so the preview stops during a submission.
-  const canPreview = draft !== undefined && !form.isSubmitting;
+  const { data: draft } = schema.safeParse({
+    memberId,
+    typeId: typeField.value,
+    from,
+    to,
+    halfDay,
+    reason: '',
+  });
   const preview = usePreviewLeaveRequestQuery(
-    canPreview ? { memberId, typeId: draft.typeId, from, to: draft.to, halfDay } : skipToken,
+    draft ? { memberId, typeId: draft.typeId, from, to: draft.to, halfDay } : skipToken,
   );
 
   const firstTypeId = balances.currentData?.items[0]?.typeId;
@@ -47,7 +87,7 @@ export function LeaveRequestForm({ initialMemberId, initialDate = getToday() }: 
       form={form}
       title={t(isRecording ? 'recordLeave' : 'applyForLeave')}
       submitLabel={t(isRecording ? 'recordLeave' : 'request.send')}
-      submitDisabled={canPreview && preview.currentData?.refusal !== undefined}
+      submitDisabled={preview.currentData?.refusal !== undefined}
     >
       {isRecording && (
         <FormSection>
@@ -75,7 +115,14 @@ export function LeaveRequestForm({ initialMemberId, initialDate = getToday() }: 
       <FormSection>
         <LeaveDateFields form={form} />
         {draft && selectedType && <DayCountNotice query={preview} isPaid={selectedType.paid} />}
-        <TextField control={form.control} name="reason" label={t('request.reason')} optional multiline maxLength={MAX_REASON_LENGTH} />
+        <TextField
+          control={form.control}
+          name="reason"
+          label={t('request.reason')}
+          optional
+          multiline
+          maxLength={MAX_REASON_LENGTH}
+        />
       </FormSection>
     </FormScreen>
   );

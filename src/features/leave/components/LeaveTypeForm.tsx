@@ -1,4 +1,31 @@
-//AUTO
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/shared/components/Button';
+import { confirmAction } from '@/shared/components/confirm';
+import { showToast } from '@/shared/components/toast';
+import { ChoiceField } from '@/shared/forms/ChoiceField';
+import { FormScreen } from '@/shared/forms/FormScreen';
+import { FormSection } from '@/shared/forms/FormSection';
+import { NumberField } from '@/shared/forms/NumberField';
+import { requiredText } from '@/shared/forms/schemas';
+import { SwitchField } from '@/shared/forms/SwitchField';
+import { TextField } from '@/shared/forms/TextField';
+import { useAppForm } from '@/shared/forms/useAppForm';
+import { useErrorText } from '@/shared/i18n/useErrorText';
+import {
+  useArchiveLeaveTypeMutation,
+  useCreateLeaveTypeMutation,
+  useUpdateLeaveTypeMutation,
+  type LeaveType,
+} from '@/store/api';
+
+import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
+import { createDayCountSchema } from '../schemas';
+
 const MAX_NAME_LENGTH = 40;
 const ACCRUALS = ['yearly', 'monthly'] as const;
 
@@ -19,7 +46,15 @@ function createSchema(t: TFunction<'leave'>) {
   ]);
 }
 
-const NEW_TYPE = { name: '', paid: true, unlimited: false, annualQuota: null, accrual: 'yearly', prorateForJoiners: false, carryForwardLimit: 0 } as const;
+const NEW_TYPE = {
+  name: '',
+  paid: true,
+  unlimited: false,
+  annualQuota: null,
+  accrual: 'yearly',
+  prorateForJoiners: false,
+  carryForwardLimit: 0,
+} as const;
 
 /** Adds a leave type, or edits `leaveType`. */
 export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
@@ -32,7 +67,9 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
     schema: createSchema(t),
     defaultValues: leaveType ?? NEW_TYPE,
     onSubmit: async (values) => {
-      const request = leaveType ? updateType({ id: leaveType.id, leaveTypePatch: values }) : createType({ leaveTypeInput: values });
+      const request = leaveType
+        ? updateType({ id: leaveType.id, leaveTypePatch: values })
+        : createType({ leaveTypeInput: values });
       await request.unwrap();
       showToast(t('types.saved'));
       navigation.goBack();
@@ -44,21 +81,49 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
   return (
     <FormScreen form={form} title={t(leaveType ? 'types.edit' : 'types.add')}>
       <FormSection>
-        <TextField control={control} name="name" label={t('types.name')} placeholder={t('types.namePlaceholder')} maxLength={MAX_NAME_LENGTH} />
+        <TextField
+          control={control}
+          name="name"
+          label={t('types.name')}
+          placeholder={t('types.namePlaceholder')}
+          maxLength={MAX_NAME_LENGTH}
+        />
         <SwitchField control={control} name="paid" label={t('types.isPaid')} hint={t('types.isPaidHint')} />
-        <SwitchField control={control} name="unlimited" label={t('balance.noLimit')} hint={t('types.unlimitedHint')} />
+        <SwitchField
+          control={control}
+          name="unlimited"
+          label={t('balance.noLimit')}
+          hint={t('types.unlimitedHint')}
+        />
       </FormSection>
       {!isUnlimited && (
         <FormSection>
-          <NumberField control={control} name="annualQuota" label={t('types.annualQuota')} hint={leaveType && t('types.editNote')} />
+          <NumberField
+            control={control}
+            name="annualQuota"
+            label={t('types.annualQuota')}
+            hint={leaveType && t('types.editNote')}
+          />
           <ChoiceField
             control={control}
             name="accrual"
             label={t('types.accrual')}
             options={ACCRUALS.map((value) => ({ value, label: t(`types.accruals.${value}`) }))}
           />
-          {accrual === 'yearly' && <SwitchField control={control} name="prorateForJoiners" label={t('types.prorate')} hint={t('types.prorateHint')} />}
-          <NumberField control={control} name="carryForwardLimit" label={t('types.carryForwardLimit')} hint={t('types.carryForwardHint')} />
+          {accrual === 'yearly' && (
+            <SwitchField
+              control={control}
+              name="prorateForJoiners"
+              label={t('types.prorate')}
+              hint={t('types.prorateHint')}
+            />
+          )}
+          <NumberField
+            control={control}
+            name="carryForwardLimit"
+            label={t('types.carryForwardLimit')}
+            hint={t('types.carryForwardHint')}
+          />
         </FormSection>
       )}
       {leaveType && <RemoveTypeButton leaveType={leaveType} onConfirm={() => form.reset()} />}
@@ -89,5 +154,14 @@ function RemoveTypeButton({ leaveType, onConfirm }: { leaveType: LeaveType; onCo
     navigation.goBack();
   }
 
-  return <Button variant="text" tone="danger" icon="trash-outline" label={t('types.remove')} loading={isLoading} onPress={confirmRemoval} />;
+  return (
+    <Button
+      variant="text"
+      tone="danger"
+      icon="trash-outline"
+      label={t('types.remove')}
+      loading={isLoading}
+      onPress={confirmRemoval}
+    />
+  );
 }

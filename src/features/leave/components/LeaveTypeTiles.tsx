@@ -1,4 +1,17 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/shared/components/Icon';
+import { Notice } from '@/shared/components/Notice';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { makeStyles } from '@/shared/theme/makeStyles';
+import { radii, spacing } from '@/shared/theme/tokens';
+import type { LeaveBalance } from '@/store/api';
+
+import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
+
 interface LeaveTypeTilesProps {
   balances: LeaveBalance[];
   value: string;
@@ -18,7 +31,13 @@ export function LeaveTypeTiles({ balances, value, onChange }: LeaveTypeTilesProp
         const isSelected = typeId === value;
         const color = isSelected ? 'primary' : 'text';
         return (
-          <Touchable key={typeId} role="radio" aria-checked={isSelected} onPress={() => onChange(typeId)} style={[styles.tile, isSelected && styles.selected]}>
+          <Touchable
+            key={typeId}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(typeId)}
+            style={[styles.tile, isSelected && styles.selected]}
+          >
             <Text variant="smallStrong" color={color} align="center">
               {getTypeName(name)}
             </Text>

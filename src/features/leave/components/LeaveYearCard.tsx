@@ -1,4 +1,14 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+
+import { confirmAction } from '@/shared/components/confirm';
+import { OptionList } from '@/shared/components/OptionList';
+import { Text } from '@/shared/components/Text';
+import { showToast } from '@/shared/components/toast';
+import { FormSection } from '@/shared/forms/FormSection';
+import { useErrorText } from '@/shared/i18n/useErrorText';
+import { useUpdateCompanyMutation, type LeaveYear } from '@/store/api';
+import { useCurrentMember } from '@/store/useSession';
+
 const LEAVE_YEARS: LeaveYear[] = ['calendar', 'financial'];
 
 /** The company's leave year, which only the owner can change. */

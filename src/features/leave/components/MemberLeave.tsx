@@ -1,4 +1,19 @@
-//AUTO
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { QueryState } from '@/shared/components/QueryState';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { ListSkeleton } from '@/shared/components/Skeleton';
+import { Stack } from '@/shared/components/Stack';
+import { api, useListLeaveBalancesQuery } from '@/store/api';
+import { usePagedList } from '@/store/usePagedList';
+import { useCurrentMember } from '@/store/useSession';
+
+import { BalanceRings } from './BalanceRings';
+import { LeaveRequestCard } from './LeaveRequestCard';
+
 const PAGE_SIZE = 20;
 
 /** A member's balances and requests, for a manager. It renders inside the scrolling page of its parent. */
@@ -28,8 +43,13 @@ export function MemberLeave({ memberId }: { memberId: string }) {
           )
         }
       </QueryState>
-      {requests.hasMore && (
-        <Button variant="text" label={t('history.showMore')} loading={requests.isLoadingMore} onPress={requests.loadMore} />
+      {Boolean(requests.currentData?.nextCursor) && (
+        <Button
+          variant="text"
+          label={t('history.showMore')}
+          loading={requests.isLoadingMore}
+          onPress={requests.loadMore}
+        />
       )}
     </Stack>
   );

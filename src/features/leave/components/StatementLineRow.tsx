@@ -1,4 +1,12 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { formatDateRange } from '@/shared/format/date';
+import type { LeaveStatementLine, LeaveStatementLineKind } from '@/store/api';
+
 const LINE_ICONS: Record<LeaveStatementLineKind, IconName> = {
   carryForward: 'arrow-redo-outline',
   quota: 'gift-outline',

@@ -1,4 +1,14 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/shared/components/EmptyState';
+import { QueryState } from '@/shared/components/QueryState';
+import { Screen } from '@/shared/components/Screen';
+import { FormSkeleton } from '@/shared/components/Skeleton';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { useListLeaveTypesQuery } from '@/store/api';
+
+import { LeaveTypeForm } from '../components/LeaveTypeForm';
+
 export default function LeaveTypeFormScreen({ route }: ScreenProps<'LeaveTypeForm'>) {
   const typeId = route.params?.typeId;
   return typeId ? <StoredTypeForm typeId={typeId} /> : <LeaveTypeForm />;

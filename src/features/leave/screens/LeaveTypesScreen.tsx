@@ -1,4 +1,20 @@
-//AUTO
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Pill } from '@/shared/components/Pill';
+import { combineQueries } from '@/shared/components/queryResult';
+import { QueryState } from '@/shared/components/QueryState';
+import { Screen } from '@/shared/components/Screen';
+import { ListSkeleton } from '@/shared/components/Skeleton';
+import { useFormat } from '@/shared/format/useFormat';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { useGetCompanyQuery, useListLeaveTypesQuery, type LeaveType } from '@/store/api';
+
+import { LeaveYearCard } from '../components/LeaveYearCard';
+import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
+
 export default function LeaveTypesScreen({ navigation }: ScreenProps<'LeaveTypes'>) {
   const { t } = useTranslation('leave');
   const { formatDays } = useFormat();
@@ -24,7 +40,11 @@ export default function LeaveTypesScreen({ navigation }: ScreenProps<'LeaveTypes
         {({ types, company }) => (
           <>
             {types.items.length === 0 ? (
-              <EmptyState illustration="calendar" title={t('types.emptyTitle')} message={t('types.emptyMessage')} />
+              <EmptyState
+                illustration="calendar"
+                title={t('types.emptyTitle')}
+                message={t('types.emptyMessage')}
+              />
             ) : (
               <ListGroup>
                 {types.items.map((type) => (
@@ -34,7 +54,12 @@ export default function LeaveTypesScreen({ navigation }: ScreenProps<'LeaveTypes
                     tone={type.paid ? 'primary' : 'neutral'}
                     title={getTypeName(type.name)}
                     subtitle={describePolicy(type)}
-                    trailing={<Pill label={t(type.paid ? 'types.paid' : 'types.unpaid')} tone={type.paid ? 'success' : 'neutral'} />}
+                    trailing={
+                      <Pill
+                        label={t(type.paid ? 'types.paid' : 'types.unpaid')}
+                        tone={type.paid ? 'success' : 'neutral'}
+                      />
+                    }
                     showChevron
                     onPress={() => navigation.navigate('LeaveTypeForm', { typeId: type.id })}
                   />

@@ -1,4 +1,25 @@
-//AUTO
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/shared/components/Avatar';
+import { Card } from '@/shared/components/Card';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ListRow } from '@/shared/components/ListRow';
+import { ListScreen } from '@/shared/components/ListScreen';
+import { MonthSwitcher } from '@/shared/components/MonthSwitcher';
+import { Notice } from '@/shared/components/Notice';
+import { Pill } from '@/shared/components/Pill';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { CardSkeleton } from '@/shared/components/Skeleton';
+import { formatDateRange, getCurrentMonth, getToday, toMonth } from '@/shared/format/date';
+import { useFormat } from '@/shared/format/useFormat';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { useGetLeaveCalendarQuery, type LeaveAbsence } from '@/store/api';
+
+import { AbsenceGrid } from '../components/AbsenceGrid';
+import { STATUS_TONES } from '../display';
+import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
+
 export default function TeamCalendarScreen({ navigation }: ScreenProps<'TeamCalendar'>) {
   const { t } = useTranslation('leave');
   const { formatDateWithWeekday } = useFormat();
@@ -16,14 +37,23 @@ export default function TeamCalendarScreen({ navigation }: ScreenProps<'TeamCale
     <ListScreen
       narrow
       title={t('calendar.title')}
-      query={{ ...query, currentData: calendar && { items: calendar.absences.filter(({ dates }) => dates.includes(date)) } }}
+      query={{
+        ...query,
+        currentData: calendar && { items: calendar.absences.filter(({ dates }) => dates.includes(date)) },
+      }}
       getKey={(absence) => absence.requestId}
       renderItem={(absence) => (
-        <AbsenceCard absence={absence} onPress={() => navigation.navigate('EmployeeDetail', { memberId: absence.memberId, tab: 'leave' })} />
+        <AbsenceCard
+          absence={absence}
+          onPress={() => navigation.navigate('EmployeeDetail', { memberId: absence.memberId, tab: 'leave' })}
+        />
       )}
       skeleton={<CardSkeleton lineCount={9} />}
       empty={<EmptyState compact illustration="people" title={t('calendar.nobodyAway')} />}
-      floatingAction={{ label: t('recordLeave'), onPress: () => navigation.navigate('LeaveRecord', { date }) }}
+      floatingAction={{
+        label: t('recordLeave'),
+        onPress: () => navigation.navigate('LeaveRecord', { date }),
+      }}
     >
       <MonthSwitcher month={month} onChange={changeMonth} />
       {calendar && (
@@ -48,7 +78,9 @@ function AbsenceCard({ absence, onPress }: { absence: LeaveAbsence; onPress: () 
         leading={<Avatar name={absence.memberName} />}
         title={absence.memberName}
         subtitle={`${typeName} · ${length}`}
-        trailing={absence.status === 'pending' && <Pill label={t('statuses.pending')} tone={STATUS_TONES.pending} />}
+        trailing={
+          absence.status === 'pending' && <Pill label={t('statuses.pending')} tone={STATUS_TONES.pending} />
+        }
         onPress={onPress}
       />
     </Card>
