@@ -29,7 +29,7 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
     const isConfirmed = await confirmAction({
       title: t('cancellation.title'),
       message: t('cancellation.message', { dates }),
-      confirmLabel: t('cancellation.action'),
+      confirmLabel: t('cancellation.confirm'),
       cancelLabel: t('cancellation.keep'),
       destructive: true,
     });

@@ -22,7 +22,7 @@ function renderMyLeave({ stubs, ...options }: TestOptions = {}) {
 async function confirmCancellation() {
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel leave' }));
   await screen.findByText('Cancel this leave?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel leave' }).at(-1));
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
 }
 
 test('shows a ring for each type with its pending days', async () => {

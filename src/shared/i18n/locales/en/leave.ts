@@ -28,6 +28,7 @@ export default {
     action: 'Cancel leave',
     title: 'Cancel this leave?',
     message: 'The leave for {{dates}} will be cancelled, and its days will be free to use again.',
+    confirm: 'Yes, cancel it',
     keep: 'Keep it',
     done: 'Leave cancelled',
   },
