@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { ALL_ROLES, MANAGER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -7,4 +7,12 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const feedbackRoutes: RouteDefinitions = {};
+export const feedbackRoutes: RouteDefinitions = {
+  SendFeedback: {
+    path: 'send-feedback',
+    roles: ALL_ROLES,
+    presentation: 'modal',
+    load: () => import('./screens/SendFeedbackScreen'),
+  },
+  FeedbackInbox: { path: 'feedback', roles: MANAGER_ROLES, load: () => import('./screens/FeedbackInboxScreen') },
+};

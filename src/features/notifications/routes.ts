@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { ALL_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -7,4 +7,11 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const notificationsRoutes: RouteDefinitions = {};
+export const notificationsRoutes: RouteDefinitions = {
+  Notifications: { path: 'notifications', roles: ALL_ROLES, load: () => import('./screens/NotificationsScreen') },
+  NotificationSettings: {
+    path: 'settings/notifications',
+    roles: ALL_ROLES,
+    load: () => import('./screens/NotificationSettingsScreen'),
+  },
+};

@@ -1,3 +1,7 @@
 import type { CacheTags } from './cacheTags';
 
-export const communityCacheTags: CacheTags = {};
+export const communityCacheTags: CacheTags = {
+  markAnnouncementRead: ['Notifications'],
+  deleteAnnouncement: ['Notifications'],
+  listBirthdays: ['Members'],
+};

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  title: 'Notifications',
+  bellLabel_one: 'Notifications, {{count}} unread',
+  bellLabel_other: 'Notifications, {{count}} unread',
+  unread: 'Unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  markAllRead: 'Mark all as read',
+  channelName: 'Updates',
+  summary: {
+    title_one: '{{count}} unread notification',
+    title_other: '{{count}} unread notifications',
+    body: 'Tap to see what you missed.',
+  },
+  empty: {
+    title: 'No notifications yet',
+    message: 'Announcements, leave updates and salary slips will appear here.',
+  },
+  permission: {
+    title: 'Alerts are off on this device',
+    request: 'Turn them on to hear about leave, salary slips and announcements as they happen.',
+    blockedInBrowser: 'Allow notifications for this site in your browser’s settings.',
+    action: 'Turn on alerts',
+  },
+  settings: {
+    title: 'Notification settings',
+    alerts: 'Alert me about',
+    inboxHint: 'Whatever you switch off still appears under the bell.',
+    sendTest: 'Send me a test alert',
+    testTitle: 'Test alert',
+    testBody: 'Alerts work on this device.',
+    testSent: 'Test alert sent',
+  },
+  categories: {
+    announcements: { label: 'Announcements', hint: 'News from your company' },
+    requests: { label: 'New requests', hint: 'Leave and corrections waiting for you' },
+    decisions: { label: 'Decisions', hint: 'When a request is approved, rejected or cancelled' },
+    payslips: { label: 'Salary slips', hint: 'When your slip is ready or your salary is paid' },
+    payroll: { label: 'Payroll', hint: 'When the month’s draft is ready to review' },
+    birthdays: { label: 'Birthday wishes', hint: 'When a colleague wishes you' },
+  },
+};

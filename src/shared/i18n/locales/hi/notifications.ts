@@ -1,1 +1,42 @@
-export default {};
+export default {
+  title: 'नोटिफ़िकेशन',
+  bellLabel_one: 'नोटिफ़िकेशन, {{count}} नया',
+  bellLabel_other: 'नोटिफ़िकेशन, {{count}} नए',
+  unread: 'नया',
+  unreadCount_one: '{{count}} नया',
+  unreadCount_other: '{{count}} नए',
+  markAllRead: 'सब पढ़ लिए',
+  channelName: 'अपडेट',
+  summary: {
+    title_one: '{{count}} नया नोटिफ़िकेशन',
+    title_other: '{{count}} नए नोटिफ़िकेशन',
+    body: 'देखने के लिए टैप करें।',
+  },
+  empty: {
+    title: 'अभी कोई नोटिफ़िकेशन नहीं',
+    message: 'सूचनाएँ, छुट्टी के जवाब और वेतन पर्चियाँ यहाँ दिखेंगी।',
+  },
+  permission: {
+    title: 'इस डिवाइस पर अलर्ट बंद हैं',
+    request: 'छुट्टी, वेतन पर्ची और सूचनाओं की ख़बर तुरंत पाने के लिए इन्हें चालू करें।',
+    blockedInBrowser: 'ब्राउज़र की सेटिंग में इस साइट के नोटिफ़िकेशन चालू करें।',
+    action: 'अलर्ट चालू करें',
+  },
+  settings: {
+    title: 'नोटिफ़िकेशन सेटिंग',
+    alerts: 'इनका अलर्ट भेजें',
+    inboxHint: 'जो बंद करेंगे, वह भी घंटी में दिखता रहेगा।',
+    sendTest: 'मुझे टेस्ट अलर्ट भेजें',
+    testTitle: 'टेस्ट अलर्ट',
+    testBody: 'इस डिवाइस पर अलर्ट चल रहे हैं।',
+    testSent: 'टेस्ट अलर्ट भेज दिया',
+  },
+  categories: {
+    announcements: { label: 'सूचनाएँ', hint: 'आपकी कंपनी की ख़बरें' },
+    requests: { label: 'नई अर्ज़ियाँ', hint: 'छुट्टी और सुधार, जिन पर आपको फ़ैसला करना है' },
+    decisions: { label: 'फ़ैसले', hint: 'जब अर्ज़ी मंज़ूर, नामंज़ूर या रद्द हो' },
+    payslips: { label: 'वेतन पर्ची', hint: 'जब पर्ची तैयार हो या वेतन दिया जाए' },
+    payroll: { label: 'वेतन का हिसाब', hint: 'जब महीने का ड्राफ़्ट जाँचने के लिए तैयार हो' },
+    birthdays: { label: 'जन्मदिन की बधाई', hint: 'जब कोई साथी आपको बधाई दे' },
+  },
+};

@@ -1,4 +1,4 @@
 export default {
-  codes: {},
+  codes: { BIRTHDAY_NOT_TODAY: 'You can send a wish only on the birthday itself.' },
   fields: {},
 };

@@ -1,0 +1,18 @@
+import type { LiveTopic } from '@/store/api';
+import type { CacheTag } from '@/store/cacheTags/cacheTags';
+
+/** The cached data that each live topic makes stale. */
+export const TAGS_BY_TOPIC: Record<LiveTopic, CacheTag[]> = {
+  announcements: ['Announcements'],
+  approvals: ['Leave', 'Attendance'],
+  attendance: ['Attendance'],
+  birthdays: ['Birthdays'],
+  company: ['Company', 'Offices'],
+  feedback: ['Feedback'],
+  leave: ['Leave', 'LeaveTypes'],
+  members: ['Members', 'Birthdays', 'Attendance'],
+  notifications: ['Notifications'],
+  payroll: ['Payroll', 'PayrollSettings', 'Advances'],
+  payslips: ['Payroll', 'Advances'],
+  schedule: ['Shifts', 'Holidays'],
+};
