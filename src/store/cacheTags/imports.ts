@@ -1,3 +1,3 @@
 import type { CacheTags } from './cacheTags';
 
-export const importsCacheTags: CacheTags = {};
+export const importsCacheTags: CacheTags = { importMembers: ['Attendance', 'Birthdays'] };
