@@ -49,6 +49,8 @@ const menu: Record<MenuGroupName, MenuItem[]> = {
   ],
 };
 
+export const MENU_GROUP_NAMES = Object.keys(menu) as MenuGroupName[];
+
 export function getMenuItems(group: MenuGroupName, role: AppRole): MenuItem[] {
   return menu[group].filter((item) => item.roles.includes(role));
 }

@@ -39,19 +39,21 @@ export function TimeField<Values extends FieldValues, Output>({
   ...props
 }: TimeFieldProps<Values, Output>) {
   const field = useField<string, Values, Output>(control, name);
-  const [lastPeriod, setLastPeriod] = useState(defaultPeriod);
-  const period = isValidTime(field.value) ? getPeriod(field.value) : lastPeriod;
-  if (period !== lastPeriod) setLastPeriod(period);
+  // Typed text is read in the period that was shown on focus; "130" passes through "13", which is 1 PM.
+  const [typingPeriod, setTypingPeriod] = useState(() =>
+    isValidTime(field.value) ? getPeriod(field.value) : defaultPeriod,
+  );
+  const period = isValidTime(field.value) ? getPeriod(field.value) : typingPeriod;
 
   const format = (time: string) => (isValidTime(time) ? formatTimeOfDay(time).replace(/ [AP]M$/, '') : '');
   const textField = useTypedField(field, {
-    parse: (text) => (text.trim() === '' ? '' : (parseTimeOfDay(text, period) ?? INVALID_TIME)),
+    parse: (text) => (text.trim() === '' ? '' : (parseTimeOfDay(text, typingPeriod) ?? INVALID_TIME)),
     format,
     isValid: isValidTime,
   });
 
   function changePeriod(nextPeriod: DayPeriod) {
-    setLastPeriod(nextPeriod);
+    setTypingPeriod(nextPeriod);
     field.onChange(parseTimeOfDay(format(field.value), nextPeriod) ?? field.value);
   }
 
@@ -62,6 +64,7 @@ export function TimeField<Values extends FieldValues, Output>({
       inputMode="numeric"
       maxLength={8}
       selectTextOnFocus
+      onFocus={() => setTypingPeriod(period)}
       trailing={
         <View style={styles.period}>
           <SegmentedControl
