@@ -7,8 +7,8 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
-type CombinedData<Queries> = {
-  [Key in keyof Queries]: Queries[Key] extends QueryResult<infer Data> ? NonNullable<Data> : never;
+type CombinedData<Queries extends Record<string, QueryResult<unknown>>> = {
+  [Key in keyof Queries]: NonNullable<Queries[Key]['currentData']>;
 };
 
 /** Joins several queries into one result that has data once all of them do. None may be skipped. */

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './themes';
 import { fontFamilies } from './typography';
@@ -9,12 +9,13 @@ const fonts = configureFonts({
 
 /** Maps the app's colours onto Paper, with flat card-coloured surfaces in place of tonal elevation. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    // Importing MD3DarkTheme would bundle all of Paper, because its Babel plugin has no mapping for that name.
+    ...DefaultTheme,
+    dark: isDark,
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,
@@ -33,6 +34,8 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       onSurfaceVariant: colors.textSecondary,
       outline: colors.outline,
       outlineVariant: colors.divider,
+      onSurfaceDisabled: colors.outline,
+      surfaceDisabled: colors.track,
       error: colors.danger,
       backdrop: colors.scrim,
       elevation: {
