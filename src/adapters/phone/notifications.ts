@@ -11,7 +11,12 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import type { DeviceNotification, NotificationChannel, NotificationPermission, Notifications } from '../notifications';
+import type {
+  DeviceNotification,
+  NotificationChannel,
+  NotificationPermission,
+  Notifications,
+} from '../notifications';
 
 type TapListener = Parameters<Notifications['subscribeToTaps']>[0];
 
@@ -51,7 +56,11 @@ function toNotifeeNotification(channel: NotificationChannel, notification: Devic
 }
 
 function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('\n', '<br>');
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('\n', '<br>');
 }
 
 /** Call once, before the first render: notifee needs its background handler that early. */
@@ -60,13 +69,21 @@ export function createNotifications(): Notifications {
   // A tap that launches the app arrives before anything has subscribed.
   let unhandledTap: Notification | undefined;
 
-  const handleEvent = ({ type, detail }: Event) => {
-    if (type !== EventType.PRESS) return;
-    if (tapListener) tapListener(detail.notification?.data ?? {});
-    else unhandledTap = detail.notification;
-  };
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(async (event) => handleEvent(event));
+  function handleTap(notification: Notification | undefined) {
+    if (tapListener) tapListener(notification?.data ?? {});
+    else unhandledTap = notification;
+  }
+
+  async function handleEvent({ type, detail }: Event) {
+    if (type === EventType.PRESS) handleTap(detail.notification);
+  }
+
+  notifee.onForegroundEvent((event) => void handleEvent(event));
+  notifee.onBackgroundEvent(handleEvent);
+  // iOS reports the launching tap as a foreground event.
+  if (Platform.OS === 'android') {
+    void notifee.getInitialNotification().then((initial) => initial && handleTap(initial.notification));
+  }
 
   return {
     canSchedule: true,

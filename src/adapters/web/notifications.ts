@@ -20,7 +20,8 @@ export function createNotifications(): Notifications {
   return {
     canSchedule: false,
     getPermission,
-    requestPermission: async () => (isSupported() ? PERMISSIONS[await Notification.requestPermission()] : 'unsupported'),
+    requestPermission: async () =>
+      isSupported() ? PERMISSIONS[await Notification.requestPermission()] : 'unsupported',
     openSettings: null,
     replaceScheduled: async () => {},
     clearAll: async () => displayed.forEach((notification) => notification.close()),

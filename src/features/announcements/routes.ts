@@ -9,7 +9,11 @@ declare module '@/shared/navigation/routes' {
 }
 
 export const announcementsRoutes: RouteDefinitions = {
-  Announcements: { path: 'announcements', roles: ALL_ROLES, load: () => import('./screens/AnnouncementsScreen') },
+  Announcements: {
+    path: 'announcements',
+    roles: ALL_ROLES,
+    load: () => import('./screens/AnnouncementsScreen'),
+  },
   AnnouncementDetail: {
     path: 'announcements/:announcementId',
     roles: ALL_ROLES,

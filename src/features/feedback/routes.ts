@@ -14,5 +14,9 @@ export const feedbackRoutes: RouteDefinitions = {
     presentation: 'modal',
     load: () => import('./screens/SendFeedbackScreen'),
   },
-  FeedbackInbox: { path: 'feedback', roles: MANAGER_ROLES, load: () => import('./screens/FeedbackInboxScreen') },
+  FeedbackInbox: {
+    path: 'feedback',
+    roles: MANAGER_ROLES,
+    load: () => import('./screens/FeedbackInboxScreen'),
+  },
 };

@@ -7,7 +7,10 @@ export type Destination = { [Name in RouteName]: { name: Name; params?: RoutePar
 export type NotificationLink = Pick<Notification, 'id' | 'kind' | 'targetId' | 'date'>;
 
 /** Returns the screen that a tap on the notification opens for `member`. */
-export function getDestination({ kind, targetId = '', date = '' }: NotificationLink, member: CurrentMember): Destination {
+export function getDestination(
+  { kind, targetId = '', date = '' }: NotificationLink,
+  member: CurrentMember,
+): Destination {
   switch (kind) {
     case 'announcement':
       return { name: 'AnnouncementDetail', params: { announcementId: targetId } };
@@ -27,7 +30,9 @@ export function getDestination({ kind, targetId = '', date = '' }: NotificationL
     case 'payrollDraftReady':
       return { name: 'PayrollRun', params: { runId: targetId } };
     case 'bankAccountChanged':
-      return targetId === member.id ? { name: 'MyProfile' } : { name: 'EmployeeDetail', params: { memberId: targetId } };
+      return targetId === member.id
+        ? { name: 'MyProfile' }
+        : { name: 'EmployeeDetail', params: { memberId: targetId } };
     case 'birthdayWish':
       return { name: 'Birthdays' };
     case 'deletionDecided':

@@ -8,7 +8,11 @@ declare module '@/shared/navigation/routes' {
 }
 
 export const notificationsRoutes: RouteDefinitions = {
-  Notifications: { path: 'notifications', roles: ALL_ROLES, load: () => import('./screens/NotificationsScreen') },
+  Notifications: {
+    path: 'notifications',
+    roles: ALL_ROLES,
+    load: () => import('./screens/NotificationsScreen'),
+  },
   NotificationSettings: {
     path: 'settings/notifications',
     roles: ALL_ROLES,

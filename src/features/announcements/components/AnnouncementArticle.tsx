@@ -49,7 +49,12 @@ export function AnnouncementArticle({ announcement }: { announcement: Announceme
         <Divider />
         <Text selectable>{body}</Text>
       </Card>
-      <Button variant="tonal" icon="share-social-outline" label={t('common:actions.share')} onPress={shareAnnouncement} />
+      <Button
+        variant="tonal"
+        icon="share-social-outline"
+        label={t('common:actions.share')}
+        onPress={shareAnnouncement}
+      />
       {readCount !== undefined && (
         <Row gap="sm" justify="center">
           <Icon name="eye-outline" size={18} color="textSecondary" />

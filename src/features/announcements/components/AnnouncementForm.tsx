@@ -64,7 +64,10 @@ export function AnnouncementForm({ announcement }: { announcement?: Announcement
         />
         <SwitchField control={form.control} name="pinned" label={t('detail.pin')} hint={t('form.pinHint')} />
       </FormSection>
-      <Notice icon="notifications-outline" message={t(announcement ? 'form.editNotice' : 'form.notifyNotice')} />
+      <Notice
+        icon="notifications-outline"
+        message={t(announcement ? 'form.editNotice' : 'form.notifyNotice')}
+      />
     </FormScreen>
   );
 }

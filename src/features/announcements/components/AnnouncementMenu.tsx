@@ -52,7 +52,12 @@ export function AnnouncementMenu({ announcement: { id, title, pinned } }: { anno
             onPress: () => navigation.navigate('AnnouncementForm', { announcementId: id }),
           },
           { title: t(pinned ? 'detail.unpin' : 'detail.pin'), icon: 'pin-outline', onPress: togglePin },
-          { title: t('common:actions.delete'), icon: 'trash-outline', tone: 'danger', onPress: confirmAndDelete },
+          {
+            title: t('common:actions.delete'),
+            icon: 'trash-outline',
+            tone: 'danger',
+            onPress: confirmAndDelete,
+          },
         ]}
       />
     </>

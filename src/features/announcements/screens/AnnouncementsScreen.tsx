@@ -31,7 +31,9 @@ export default function AnnouncementsScreen({ navigation }: ScreenProps<'Announc
         />
       }
       floatingAction={
-        isManager ? { label: t('create'), icon: 'add', onPress: () => navigation.navigate('AnnouncementForm') } : undefined
+        isManager
+          ? { label: t('create'), icon: 'add', onPress: () => navigation.navigate('AnnouncementForm') }
+          : undefined
       }
     />
   );

@@ -30,7 +30,11 @@ export default function BirthdaysScreen() {
           <BirthdayRow birthday={birthday} />
         </Card>
       )}
-      empty={!celebration && <EmptyState illustration="calendar" title={t('empty.title')} message={t('empty.message')} />}
+      empty={
+        !celebration && (
+          <EmptyState illustration="calendar" title={t('empty.title')} message={t('empty.message')} />
+        )
+      }
     >
       {celebration && <CelebrationCard birthday={celebration} />}
     </ListScreen>

@@ -24,7 +24,11 @@ export default function FeedbackInboxScreen() {
 
   const filters = [
     { value: false, label: t('inbox.unreviewed'), count: summary?.unreviewedCount },
-    { value: true, label: t('inbox.reviewed'), count: summary && summary.totalCount - summary.unreviewedCount },
+    {
+      value: true,
+      label: t('inbox.reviewed'),
+      count: summary && summary.totalCount - summary.unreviewedCount,
+    },
   ];
   const empty = hasNoFeedback ? (
     <EmptyState illustration="message" title={t('inbox.emptyTitle')} message={t('inbox.emptyMessage')} />

@@ -38,13 +38,22 @@ export default function SendFeedbackScreen({ navigation }: ScreenProps<'SendFeed
   const isAnonymous = useWatch({ control: form.control, name: 'anonymous' });
 
   return (
-    <FormScreen form={form} title={t('send.title')} submitLabel={t(isAnonymous ? 'send.submitAnonymously' : 'send.submit')}>
+    <FormScreen
+      form={form}
+      title={t('send.title')}
+      submitLabel={t(isAnonymous ? 'send.submitAnonymously' : 'send.submit')}
+    >
       <Card variant="lead">
         <Controller
           control={form.control}
           name="rating"
           render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <RatingPicker label={t('send.question')} value={value} onChange={onChange} error={error?.message} />
+            <RatingPicker
+              label={t('send.question')}
+              value={value}
+              onChange={onChange}
+              error={error?.message}
+            />
           )}
         />
       </Card>
@@ -58,7 +67,12 @@ export default function SendFeedbackScreen({ navigation }: ScreenProps<'SendFeed
           multiline
           maxLength={MAX_TEXT_LENGTH}
         />
-        <SwitchField control={form.control} name="anonymous" label={t('send.anonymousLabel')} hint={t('send.anonymousHint')} />
+        <SwitchField
+          control={form.control}
+          name="anonymous"
+          label={t('send.anonymousLabel')}
+          hint={t('send.anonymousHint')}
+        />
       </FormSection>
       <Notice
         tone={isAnonymous ? 'success' : 'primary'}

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/components/Card';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { useErrorToast } from '@/shared/components/useErrorToast';
-import { useUpdateNotificationSettingsMutation, type NotificationCategory, type NotificationSettings } from '@/store/api';
+import {
+  useUpdateNotificationSettingsMutation,
+  type NotificationCategory,
+  type NotificationSettings,
+} from '@/store/api';
 import { useIsManager } from '@/store/useSession';
 
 const EMPLOYEE_CATEGORIES: NotificationCategory[] = ['announcements', 'decisions', 'payslips', 'birthdays'];

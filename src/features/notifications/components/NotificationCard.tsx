@@ -30,7 +30,13 @@ const TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   message: { icon: 'chatbubble-outline', tone: 'primary' },
 };
 
-export function NotificationCard({ notification, onPress }: { notification: Notification; onPress: () => void }) {
+export function NotificationCard({
+  notification,
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}) {
   const { t } = useTranslation('notifications');
   const { formatRelativeDate } = useFormat();
   const styles = useStyles();

@@ -21,7 +21,8 @@ export function useNotificationPermission() {
     if (permission === 'denied' && result === 'denied') await notifications.openSettings?.();
   }
 
-  const canRequest = permission === 'undetermined' || (permission === 'denied' && notifications.openSettings !== null);
+  const canRequest =
+    permission === 'undetermined' || (permission === 'denied' && notifications.openSettings !== null);
   return { permission, requestPermission: canRequest ? requestPermission : undefined };
 }
 

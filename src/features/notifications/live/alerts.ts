@@ -65,7 +65,10 @@ export const showMissedNotifications =
     // The next connection tries again.
     if (error || !page) return;
     const missed = takeUnseen(adapters.keyValueStorage, page.items).filter(({ muted }) => !muted);
-    const alerts = missed.length > MAX_ALERT_COUNT ? [createSummaryAlert(page.unreadCount)] : missed.reverse().map(toAlert);
+    const alerts =
+      missed.length > MAX_ALERT_COUNT
+        ? [createSummaryAlert(page.unreadCount)]
+        : missed.reverse().map(toAlert);
     await dispatch(displayAlerts(alerts));
   };
 

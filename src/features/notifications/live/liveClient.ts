@@ -31,7 +31,12 @@ function getRetryDelay(failureCount: number): number {
 }
 
 /** Keeps one socket connected until `stop`. */
-export function startLiveClient({ socket, getAccessToken, onReady, onMessage }: LiveClientOptions): LiveClient {
+export function startLiveClient({
+  socket,
+  getAccessToken,
+  onReady,
+  onMessage,
+}: LiveClientOptions): LiveClient {
   let status: 'active' | 'waiting' | 'stopped' = 'active';
   let failureCount = 0;
   let wasRefused = false;

@@ -21,13 +21,18 @@ import { usePushGateway } from '../hooks/usePushGateway';
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation(['notifications', 'birthdays']);
   const { id } = useCurrentMember();
-  const query = combineQueries({ settings: useGetNotificationSettingsQuery(), member: useGetMemberQuery({ id }) });
+  const query = combineQueries({
+    settings: useGetNotificationSettingsQuery(),
+    member: useGetMemberQuery({ id }),
+  });
   const permissionState = useNotificationPermission();
   const gateway = usePushGateway();
   const showError = useErrorToast();
 
   const sendTestAlert = () =>
-    gateway.send([id], t('settings.testTitle'), t('settings.testBody')).then(() => showToast(t('settings.testSent')), showError);
+    gateway
+      .send([id], t('settings.testTitle'), t('settings.testBody'))
+      .then(() => showToast(t('settings.testSent')), showError);
 
   return (
     <Screen narrow title={t('settings.title')} onRefresh={query.refetch}>
@@ -46,7 +51,12 @@ export default function NotificationSettingsScreen() {
         )}
       </QueryState>
       {permissionState.permission === 'granted' && (
-        <Button variant="text" icon="notifications-outline" label={t('settings.sendTest')} onPress={sendTestAlert} />
+        <Button
+          variant="text"
+          icon="notifications-outline"
+          label={t('settings.sendTest')}
+          onPress={sendTestAlert}
+        />
       )}
     </Screen>
   );

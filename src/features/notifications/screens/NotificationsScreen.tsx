@@ -34,16 +34,25 @@ export default function NotificationsScreen({ navigation }: ScreenProps<'Notific
       narrow
       title={t('title')}
       headerRight={
-        <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => navigation.navigate('NotificationSettings')} />
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       }
       query={query}
       getKey={({ id }) => id}
-      renderItem={(notification) => <NotificationCard notification={notification} onPress={() => openNotification(notification)} />}
+      renderItem={(notification) => (
+        <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
+      )}
       empty={<EmptyState illustration="bell" title={t('empty.title')} message={t('empty.message')} />}
     >
       {permissionState.requestPermission && <PermissionNotice {...permissionState} />}
       {unreadCount > 0 && (
-        <SectionHeading title={t('unreadCount', { count: unreadCount })} action={{ label: t('markAllRead'), onPress: markAllRead }} />
+        <SectionHeading
+          title={t('unreadCount', { count: unreadCount })}
+          action={{ label: t('markAllRead'), onPress: markAllRead }}
+        />
       )}
     </ListScreen>
   );
