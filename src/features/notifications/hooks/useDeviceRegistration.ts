@@ -11,13 +11,13 @@ import { useCurrentMember } from '@/store/useSession';
 import { clearAlerts } from '../live/alerts';
 import { usePushGateway } from './usePushGateway';
 
-const TOKEN_KEY = 'notifications.deviceToken';
+const INSTALLATION_ID_KEY = 'notifications.installationId';
 const PROMPTED_KEY = 'notifications.wasPrompted';
 
 /** With no push vendor, the token only identifies this installation. */
 function getDeviceToken(storage: KeyValueStorage): string {
-  const token = storage.getItem(TOKEN_KEY) ?? randomUUID();
-  storage.setItem(TOKEN_KEY, token);
+  const token = storage.getItem(INSTALLATION_ID_KEY) ?? randomUUID();
+  storage.setItem(INSTALLATION_ID_KEY, token);
   return token;
 }
 
