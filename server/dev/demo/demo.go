@@ -53,7 +53,7 @@ func SeedIfEmpty(ctx context.Context, services *httpapi.Handlers, clock *fake.Cl
 		defer clock.Resume()
 	}
 	steps := []func(context.Context) error{
-		s.createCompany, s.createStaff, s.createHolidays, s.replayHistory, s.createPendingRequests, s.createPosts,
+		s.createCompany, s.createStaff, s.createHolidays, s.replayHistory, s.createPayroll, s.createPendingRequests, s.createPosts,
 	}
 	return services.DB.Transaction(ctx, func(ctx context.Context) error {
 		for _, step := range steps {

@@ -2,7 +2,6 @@ package demo
 
 import (
 	"fmt"
-	"strings"
 
 	"kaamkaaj/api"
 	"kaamkaaj/internal/civil"
@@ -24,13 +23,15 @@ type profile struct {
 
 // The indexes in profiles of the people who have a part in the history.
 const (
-	hrIndex          = 0
-	employeeIndex    = 1
-	driverIndex      = 19
-	watchmanIndex    = 20
-	leaverIndex      = 21
-	joinerIndex      = 22
-	firstManualIndex = 23
+	hrIndex             = 0
+	employeeIndex       = 1
+	managerIndex        = 2
+	driverIndex         = 19
+	devanagariNameIndex = 18
+	watchmanIndex       = 20
+	leaverIndex         = 21
+	joinerIndex         = 22
+	firstManualIndex    = 23
 )
 
 const (
@@ -89,11 +90,13 @@ func buildMemberInput(index int, start, today civil.Date) api.MemberInput {
 	switch {
 	case index == hrIndex:
 		input.AppRole = new(api.AppRoleHr)
+	case index == managerIndex:
+		input.Salary.MonthlyTds = new(8_125 * money.Rupee)
 	case index == driverIndex:
 		input.LocationPolicy = new(api.LocationPolicyAnywhere)
 	case index == joinerIndex:
 		input.Doj = new((today.Month() - 1).FirstDay().AddDays(15))
-	case strings.HasPrefix(person.name, "किरण"):
+	case index == devanagariNameIndex:
 		input.OfficialName = new("Kiran Sharma")
 	}
 	return input

@@ -73,7 +73,7 @@ func (c *Client) Upload(path, fileName string, content []byte, fields map[string
 
 // SendBytes sends body unchanged.
 func (c *Client) SendBytes(method, path, contentType string, body []byte) *Response {
-	request := httptest.NewRequest(method, httpapi.BasePath+path, bytes.NewReader(body))
+	request := httptest.NewRequestWithContext(c.Server.requestCtx, method, httpapi.BasePath+path, bytes.NewReader(body))
 	maps.Copy(request.Header, c.Header)
 	if contentType != "" {
 		request.Header.Set("Content-Type", contentType)

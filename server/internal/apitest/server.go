@@ -5,6 +5,7 @@ package apitest
 import (
 	"bytes"
 	"context"
+	"errors"
 	"log/slog"
 	"net/http/httptest"
 	"strings"
@@ -16,6 +17,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"kaamkaaj/dev/fake"
 	"kaamkaaj/internal/application"
@@ -37,6 +39,8 @@ type Server struct {
 	Redis       *miniredis.Miniredis
 	logs        *logBuffer
 	options     []Option
+	// requestCtx carries the transaction of RunAndRollBack.
+	requestCtx context.Context
 }
 
 // Option changes the dependencies of a new server.
@@ -56,7 +60,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 func NewServerOn(t testing.TB, databaseURL string, options ...Option) *Server {
 	server := &Server{
 		T: t, Environment: &fake.Environment{}, DatabaseURL: databaseURL,
-		Redis: miniredis.RunT(t), logs: &logBuffer{}, options: options,
+		Redis: miniredis.RunT(t), logs: &logBuffer{}, options: options, requestCtx: context.Background(),
 	}
 	server.SetNow(StartTime)
 	t.Cleanup(func() {
@@ -106,6 +110,19 @@ func (s *Server) Listen() string {
 	s.T.Cleanup(listener.Close)
 	s.runUntilCleanup(s.Services.Live.Run)
 	return listener.URL
+}
+
+// RunAndRollBack runs action with every request in one transaction, and then undoes its writes.
+// It lets many cases share one fixture. action receives the transaction, and sends one request at a time.
+func (s *Server) RunAndRollBack(action func(transaction *gorm.DB)) {
+	errRollBack := errors.New("roll back")
+	err := s.DB.Transaction(context.Background(), func(ctx context.Context) error {
+		s.requestCtx = ctx
+		defer func() { s.requestCtx = context.Background() }()
+		action(s.DB.Session(ctx))
+		return errRollBack
+	})
+	require.ErrorIs(s.T, err, errRollBack)
 }
 
 // SetNow freezes business time. See ParseTime for the format.
