@@ -101,8 +101,13 @@ func (d Date) FormatIndian() string { return d.Start().Format("02/01/2006") }
 // MarshalText implements encoding.TextMarshaler.
 func (d Date) MarshalText() ([]byte, error) { return []byte(d.String()), nil }
 
-// UnmarshalText implements encoding.TextUnmarshaler.
-func (d *Date) UnmarshalText(text []byte) error { return d.Bind(string(text)) }
+// UnmarshalText implements encoding.TextUnmarshaler. It accepts any year, because a stored date
+// may be derived from one at the limit; requests pass ParseDate before they are decoded.
+func (d *Date) UnmarshalText(text []byte) error {
+	parsed, err := time.Parse(time.DateOnly, string(text))
+	*d = NewDate(parsed.Date())
+	return err
+}
 
 // Bind parses a path or query parameter for the generated server.
 func (d *Date) Bind(text string) (err error) {

@@ -53,8 +53,12 @@ func (m Month) String() string { return m.FirstDay().Start().Format(monthLayout)
 // MarshalText implements encoding.TextMarshaler.
 func (m Month) MarshalText() ([]byte, error) { return []byte(m.String()), nil }
 
-// UnmarshalText implements encoding.TextUnmarshaler.
-func (m *Month) UnmarshalText(text []byte) error { return m.Bind(string(text)) }
+// UnmarshalText implements encoding.TextUnmarshaler. Like that of Date, it accepts any year.
+func (m *Month) UnmarshalText(text []byte) error {
+	parsed, err := time.Parse(monthLayout, string(text))
+	*m = NewMonth(parsed.Year(), parsed.Month())
+	return err
+}
 
 // Bind parses a path or query parameter for the generated server.
 func (m *Month) Bind(text string) (err error) {

@@ -43,8 +43,9 @@ func newFixture(t *testing.T) *fixture {
 		colleague:   owner.MustAddEmployee(JSON{"dob": "1985-07-10"}),
 		deactivated: owner.MustAddEmployee(),
 	}
-	server.SetNow("2026-06-09 09:30")
-	f.employee.Post("/punches", newPunchBody(JSON{"lat": apitest.OfficeLat + 1})).RequireSuccess()
+	// A flagged day of under an hour, which the payroll review proposes to mark absent.
+	f.employee.MustPunchAt("2026-06-09 09:30", api.PunchTypeIn, JSON{"lat": apitest.OfficeLat + 1})
+	f.employee.MustPunchAt("2026-06-09 10:00", api.PunchTypeOut)
 	server.SetNow("2026-07-10 10:00")
 	owner.Post("/members/"+f.deactivated.GetMemberID().String()+"/deactivation", JSON{"lastWorkingDay": "2026-05-15"}).RequireSuccess()
 	f.createDailyRecords()
@@ -63,12 +64,6 @@ func (f *fixture) listIDs() []string {
 	return append(f.listPersonalIDs(),
 		f.owner.GetCompanyID().String(), f.colleague.GetMemberID().String(), f.deactivated.GetMemberID().String(), f.invitedID,
 		f.officeID, f.shiftID, f.holidayID, f.leaveTypeID, f.announcementID, f.finalisedRunID, f.draftRunID)
-}
-
-func newPunchBody(overrides ...JSON) JSON {
-	return apitest.Merge(JSON{
-		"id": uuid.New(), "type": "in", "deviceAt": "2026-07-10T04:30:00Z", "lat": apitest.OfficeLat, "lng": apitest.OfficeLng,
-	}, overrides...)
 }
 
 func (f *fixture) createDailyRecords() {

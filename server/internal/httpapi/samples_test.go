@@ -97,7 +97,7 @@ func (f *fixture) buildPeopleSamples() map[string]sample {
 func (f *fixture) buildDailySamples() map[string]sample {
 	memberID := f.getEmployeeID()
 	return map[string]sample{
-		"createPunch":                {body: newPunchBody()},
+		"createPunch":                {body: f.employee.NewPunchBody(api.PunchTypeIn)},
 		"listAttendance":             {params: params{"month": "2026-07"}},
 		"getAttendanceLog":           {params: params{"date": "2026-06-09"}},
 		"exportMusterRoll":           {params: params{"month": "2026-07"}},
@@ -129,7 +129,7 @@ func (f *fixture) buildPayrollSamples() map[string]sample {
 	memberID, finalisedRun := f.getEmployeeID(), params{"id": f.finalisedRunID}
 	return map[string]sample{
 		"createPayrollRun":      {body: JSON{"month": "2026-07"}},
-		"applyPayrollFix":       {body: JSON{"action": "payNoDays", "memberId": memberID, "reason": "No work"}},
+		"applyPayrollFix":       {body: JSON{"action": "markAbsent", "memberId": memberID, "date": "2026-06-09", "reason": "Left early"}},
 		"markPayslipsPaid":      {params: finalisedRun, body: JSON{"paid": true, "payslipIds": []any{f.payslipID}}},
 		"updatePayslip":         {params: params{"id": f.draftSlipID}, body: JSON{"arrears": 100_00}},
 		"savePayrollSettings":   {body: JSON{"effectiveMonth": "2026-08", "pfRegistered": true}},
