@@ -4,19 +4,42 @@ import type { KeyValueStorage } from '@/adapters/storage';
 
 import { api } from './api';
 import type { RootState } from './rootReducer';
+import type { AppDispatch } from './store';
 
-/** Empties the query cache and the stored Home when the user signs out or changes company. */
+const STORAGE_KEY = 'home';
+const HOME_ENDPOINT = 'getDashboard';
+
+function selectHome(state: RootState): unknown {
+  return Object.values(state.api.queries).find((query) => query?.endpointName === HOME_ENDPOINT)?.data;
+}
+
+/** Stores Home, the only query that persists, and empties both caches on sign-out or a change of company. */
 export const createCacheMiddleware =
   (storage: KeyValueStorage): Middleware<object, RootState> =>
   ({ getState, dispatch }) =>
   (next) =>
   (action) => {
-    const previous = getState().session;
+    const previous = getState();
     const result = next(action);
-    const current = getState().session;
-    if (current.isSignedIn !== previous.isSignedIn || current.member?.id !== previous.member?.id) {
-      storage.removeItem('home');
+    const current = getState();
+
+    if (
+      current.session.isSignedIn !== previous.session.isSignedIn ||
+      current.session.member?.id !== previous.session.member?.id
+    ) {
+      storage.removeItem(STORAGE_KEY);
       dispatch(api.util.resetApiState());
+    } else if (selectHome(current) && selectHome(current) !== selectHome(previous)) {
+      storage.setItem(STORAGE_KEY, JSON.stringify(selectHome(current)));
     }
     return result;
   };
+
+/** Puts the stored Home into the query cache and requests a current one. */
+export function restoreHome(dispatch: AppDispatch, storage: KeyValueStorage): void {
+  const json = storage.getItem(STORAGE_KEY);
+  if (!json) return;
+  const endpointName = HOME_ENDPOINT as 'getCompany';
+  dispatch(api.util.upsertQueryEntries([{ endpointName, arg: undefined, value: JSON.parse(json) }]));
+  dispatch(api.util.prefetch(endpointName, undefined, { force: true }));
+}

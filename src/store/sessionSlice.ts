@@ -71,5 +71,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionReceived, sessionEnded, memberDeactivated, companySetupPendingChanged } = sessionSlice.actions;
+export const { sessionReceived, sessionEnded, memberDeactivated, companySetupPendingChanged } =
+  sessionSlice.actions;
 export const { selectSession, selectMember } = sessionSlice.selectors;

@@ -7,7 +7,7 @@ import type { DeviceStatus } from '@/adapters/deviceStatus';
 
 import { api, type Language } from './api';
 import { connectionChanged } from './connectionSlice';
-import { createCacheMiddleware } from './homeCache';
+import { createCacheMiddleware, restoreHome } from './homeCache';
 import { createHttpClient } from './httpClient';
 import { loadSlices, persistSlices } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
@@ -47,6 +47,7 @@ export function createStore({ adapters, serverUrl, deviceLanguage, transport }: 
       ),
   });
   persistSlices(store, storage);
+  restoreHome(store.dispatch, storage);
   return store;
 }
 

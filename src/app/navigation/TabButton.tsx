@@ -30,6 +30,7 @@ export function TabButton({ tab, isSelected, isSidebar, badgeCount = 0, onPress 
       // VoiceOver has no trait for a single tab.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
+      testID="tab"
       aria-label={badgeCount > 0 ? t('tabWithBadge', { label, badgeCount }) : label}
       onPress={onPress}
       style={isSidebar ? [styles.sidebarButton, isSelected && styles.selected] : styles.bottomButton}

@@ -1,7 +1,7 @@
 export default {
   welcome: {
     language: 'Language',
-    tagline: 'Attendance, leave and salary for your whole team',
+    tagline: 'Attendance, leave and salary, sorted',
     createTitle: 'Create your company',
     createMessage: 'Free for 14 days, no card needed. First, confirm your number or e-mail.',
     address: 'Mobile number or e-mail',

@@ -1,0 +1,71 @@
+import { createTestStore } from '@/testing/createTestStore';
+import { MEMBER_ID } from '@/testing/sessionFixtures';
+
+import { api as contractApi } from './api';
+import { signOut } from './sessionActions';
+import { appearanceChanged, languageChanged } from './settingsSlice';
+
+const api = contractApi.injectEndpoints({
+  overrideExisting: true,
+  endpoints: (build) => ({
+    getDashboard: build.query<object, void>({ query: () => ({ url: '/dashboard' }) }),
+  }),
+});
+
+async function createUsedDevice() {
+  const { store, adapters } = createTestStore({
+    stubs: { 'GET /dashboard': { headcount: 4 }, 'GET /company': {} },
+  });
+  await store.dispatch(api.endpoints.getDashboard.initiate()).unwrap();
+  await store.dispatch(api.endpoints.getCompany.initiate()).unwrap();
+
+  async function restartApp(isOnline = false) {
+    const stubs = { 'GET /dashboard': { headcount: 5 } };
+    const restarted = createTestStore({ role: null, adapters, isOnline, stubs });
+    const initialState = restarted.store.getState();
+    await jest.advanceTimersByTimeAsync(100);
+    return { ...restarted, initialState, state: restarted.store.getState() };
+  }
+  return { store, adapters, restartApp };
+}
+
+const selectHome = api.endpoints.getDashboard.select();
+
+test('restarts offline into the session, with Home available at once', async () => {
+  const { initialState, state } = await (await createUsedDevice()).restartApp();
+
+  expect(selectHome(initialState).data).toEqual({ headcount: 4 });
+  expect(selectHome(state).data).toEqual({ headcount: 4 });
+  expect(state.session.member?.id).toBe(MEMBER_ID);
+});
+
+test('renews the token and Home after an online restart', async () => {
+  const { state, server } = await (await createUsedDevice()).restartApp(true);
+
+  expect(selectHome(state).data).toEqual({ headcount: 5 });
+  expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+test('stores no other query', async () => {
+  const { state } = await (await createUsedDevice()).restartApp();
+
+  expect(api.endpoints.getCompany.select()(state).data).toBeUndefined();
+});
+
+test('stores no token and no contact details outside secure storage', async () => {
+  const { adapters } = await createUsedDevice();
+
+  expect(adapters.keyValueStorage.getItem('session')).not.toMatch(/token|9876543210/i);
+});
+
+test('sign-out removes the session and Home, and keeps the settings', async () => {
+  const { store, restartApp } = await createUsedDevice();
+  store.dispatch(languageChanged('hi'));
+  store.dispatch(appearanceChanged('dark'));
+  await store.dispatch(signOut());
+  const { state } = await restartApp();
+
+  expect(state.session.isSignedIn).toBe(false);
+  expect(selectHome(state).data).toBeUndefined();
+  expect(state.settings).toEqual({ language: 'hi', appearance: 'dark' });
+});

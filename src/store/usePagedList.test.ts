@@ -1,0 +1,44 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { renderAppHook } from '@/testing/render';
+import { createPage, type StubRequest } from '@/testing/stubServer';
+
+import { api } from './api';
+import { usePagedList } from './usePagedList';
+
+const createPagesStub =
+  (firstName: string) =>
+  ({ params }: StubRequest) =>
+    params.cursor ? createPage([{ name: 'Ravi' }]) : createPage([{ name: firstName }], 'second');
+
+async function renderBothPages() {
+  const context = renderAppHook(() => usePagedList(api.endpoints.listMembers, { limit: 1 }), {
+    stubs: { 'GET /members': createPagesStub('Asha') },
+  });
+  const getNames = () => context.result.current.currentData?.items.map(({ name }) => name);
+  await waitFor(() => expect(getNames()).toEqual(['Asha']));
+  act(() => context.result.current.loadMore());
+  await waitFor(() => expect(getNames()).toEqual(['Asha', 'Ravi']));
+  return { ...context, getNames };
+}
+
+test('requests the next page with the same arguments and the cursor', async () => {
+  const { server } = await renderBothPages();
+
+  expect(server.getRequests('GET /members')[1]?.params).toEqual({ limit: 1, cursor: 'second' });
+});
+
+test('requests nothing after the last page', async () => {
+  const { server, result } = await renderBothPages();
+  await act(async () => result.current.loadMore());
+
+  expect(server.getRequests('GET /members')).toHaveLength(2);
+});
+
+test('reloads every page when the endpoint’s tag is invalidated', async () => {
+  const { server, store, getNames } = await renderBothPages();
+  server.setStubs({ 'GET /members': createPagesStub('Anita') });
+  act(() => void store.dispatch(api.util.invalidateTags(['Members'])));
+
+  await waitFor(() => expect(getNames()).toEqual(['Anita', 'Ravi']));
+});
