@@ -51,6 +51,7 @@ export function usePagedList<Endpoint extends ListEndpoint>(
     error: query.error,
     isFetching: query.isFetching,
     isLoadingMore: query.isFetchingNextPage,
+    hasMore: query.hasNextPage,
     refetch: query.refetch,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

@@ -1,11 +1,23 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Button, Platform } from 'react-native';
 
+import type { ScreenProps } from '@/shared/navigation/routes';
 import type { Session } from '@/store/api';
 import { signOut, switchCompany } from '@/store/sessionActions';
 import { renderApp } from '@/testing/render';
 import { createMember, createMembership, createSession } from '@/testing/sessionFixtures';
 import { createPage } from '@/testing/stubServer';
+
+jest.mock('@/features/home/screens/HomeScreen', () => ({ __esModule: true, default: MockHomeScreen }));
+
+function MockHomeScreen({ navigation }: ScreenProps<'Home'>) {
+  return (
+    <>
+      <Button title="Open More" onPress={() => navigation.navigate('More')} />
+      <Button title="Open Appearance" onPress={() => navigation.navigate('Appearance')} />
+    </>
+  );
+}
 
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -22,7 +34,7 @@ async function signIn(session: Session, buttonName = 'Send code') {
   });
   await userEvent.paste(await screen.findByLabelText('Mobile number or e-mail'), '9876543210');
   await userEvent.press(screen.getByRole('button', { name: buttonName }));
-  await userEvent.paste(await screen.findByLabelText('6-digit code'), '123456');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 }
 
 describe('after sign-in', () => {
@@ -61,6 +73,21 @@ test.each([
   await findTab('Home');
 
   expect(screen.getAllByTestId('tab').map(({ props }) => props.accessibilityLabel)).toEqual(expectedNames);
+});
+
+test('navigating to the first screen of another tab switches to that tab', async () => {
+  renderApp();
+  await userEvent.press(await screen.findByText('Open More'));
+
+  expect(await findTab('More')).toBeSelected();
+});
+
+test('any other screen opens in the current tab', async () => {
+  renderApp();
+  await userEvent.press(await screen.findByText('Open Appearance'));
+
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeSelected();
 });
 
 test('a change of company returns to Home', async () => {

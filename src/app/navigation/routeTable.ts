@@ -3,6 +3,7 @@ import { approvalsRoutes } from '@/features/approvals/routes';
 import { attendanceRoutes } from '@/features/attendance/routes';
 import { authRoutes } from '@/features/auth/routes';
 import { billingRoutes } from '@/features/billing/routes';
+import { birthdaysRoutes } from '@/features/birthdays/routes';
 import { employeesRoutes } from '@/features/employees/routes';
 import { feedbackRoutes } from '@/features/feedback/routes';
 import { homeRoutes } from '@/features/home/routes';
@@ -23,6 +24,7 @@ const FEATURES: { routes: RouteDefinitions; tabRoots: RouteName[] }[] = [
   { routes: authRoutes, tabRoots: [] },
   { routes: homeRoutes, tabRoots: ['Home'] },
   { routes: announcementsRoutes, tabRoots: ['Home'] },
+  { routes: birthdaysRoutes, tabRoots: ['Home'] },
   { routes: notificationsRoutes, tabRoots: ['Home'] },
   { routes: employeesRoutes, tabRoots: ['Team', 'More'] },
   { routes: attendanceRoutes, tabRoots: ['MyAttendance', 'Team'] },
