@@ -1,3 +1,4 @@
+import { PunchSync } from '@/features/attendance/components/PunchSync';
 import { LanguageSync } from '@/features/more/components/LanguageSync';
 import { LiveUpdates } from '@/features/notifications/components/LiveUpdates';
 
@@ -10,6 +11,7 @@ export function MemberServices() {
     <>
       <LanguageSync />
       <LiveUpdates />
+      <PunchSync />
     </>
   );
 }

@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/shared/components/Avatar';
+import { Card } from '@/shared/components/Card';
+import { DateSwitcher } from '@/shared/components/DateSwitcher';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { ListScreen } from '@/shared/components/ListScreen';
+import { SearchField } from '@/shared/components/SearchField';
+import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
+import { getToday, toMonth } from '@/shared/format/date';
+import { api, type AttendanceDay } from '@/store/api';
+import { usePagedList } from '@/store/usePagedList';
+
+import { useDaySummary } from '../hooks/useDaySummary';
+import { useTeamColumns } from '../hooks/useTeamColumns';
+import { DayPills } from './DayPill';
+import { MusterRollSheet } from './MusterRollSheet';
+import { TeamFilters, type TeamFilter } from './TeamFilters';
+
+/** A team of up to this many is quicker to scroll than to search. */
+const MAX_UNSEARCHED_COUNT = 15;
+
+interface TeamAttendanceListProps {
+  /** Returns a `HeaderBlock` with `overlap`, given the controls for the end of its title row. */
+  renderHeader: (actions: ReactNode) => ReactNode;
+  /** Today by default. */
+  initialDate?: string;
+  initialFilter?: TeamFilter;
+}
+
+/** A whole screen: every member's day for one date, with filters. */
+export function TeamAttendanceList({
+  renderHeader,
+  initialDate,
+  initialFilter = {},
+}: TeamAttendanceListProps) {
+  const { t } = useTranslation(['attendance', 'common']);
+  const navigation = useNavigation();
+  const getSummary = useDaySummary();
+  const columns = useTeamColumns();
+  // Undefined follows today across midnight.
+  const [chosenDate, setChosenDate] = useState(initialDate);
+  const [filter, setFilter] = useState(initialFilter);
+  const [search, setSearch] = useState('');
+  const [isExporting, setIsExporting] = useState(false);
+  const date = chosenDate ?? getToday();
+  const debouncedSearch = useDebouncedValue(search.trim());
+
+  const query = usePagedList(api.endpoints.listTeamAttendance, {
+    ...filter,
+    date,
+    flagged: filter.flagged || undefined,
+    search: debouncedSearch || undefined,
+  });
+  // The last counts stay while another filter loads, so the chips do not move under the finger.
+  const [counts, setCounts] = useState(query.currentData?.counts);
+  if (query.currentData && query.currentData.counts !== counts) setCounts(query.currentData.counts);
+  const [isSearchable, setIsSearchable] = useState(false);
+  if (!isSearchable && counts && counts.total > MAX_UNSEARCHED_COUNT) setIsSearchable(true);
+
+  const isFiltered = Boolean(filter.status ?? filter.officeId) || filter.flagged || debouncedSearch !== '';
+  const hasMembers = isFiltered || Boolean(counts?.total);
+  const openDay = ({ memberId }: AttendanceDay) => navigation.navigate('AttendanceDay', { date, memberId });
+
+  function clearFilters() {
+    setFilter({});
+    setSearch('');
+  }
+
+  return (
+    <>
+      <ListScreen
+        header={renderHeader(
+          <IconButton
+            variant="onHeader"
+            icon="download-outline"
+            label={t('muster.title')}
+            onPress={() => setIsExporting(true)}
+          />,
+        )}
+        query={query}
+        getKey={(day) => day.memberId}
+        table={{ columns, onPressRow: openDay }}
+        renderItem={(day) => (
+          <Card variant="flush">
+            <ListRow
+              leading={<Avatar name={day.memberName} />}
+              title={day.memberName}
+              subtitle={getSummary(day)}
+              trailing={<DayPills day={day} />}
+              onPress={() => openDay(day)}
+            />
+          </Card>
+        )}
+        empty={
+          isFiltered ? (
+            <EmptyState
+              illustration="search"
+              title={t('team.noMatches')}
+              action={{ label: t('team.showEveryone'), variant: 'tonal', onPress: clearFilters }}
+            />
+          ) : (
+            <NoMembers />
+          )
+        }
+        floatingAction={
+          hasMembers
+            ? {
+                icon: 'checkmark-done',
+                label: t('marking.title'),
+                onPress: () => navigation.navigate('MarkTeam', { date }),
+              }
+            : undefined
+        }
+      >
+        <DateSwitcher date={date} max={getToday()} onChange={setChosenDate} />
+        {isSearchable && (
+          <SearchField value={search} onChangeText={setSearch} placeholder={t('team.search')} />
+        )}
+        {hasMembers && <TeamFilters filter={filter} counts={counts} onChange={setFilter} />}
+      </ListScreen>
+      {isExporting && <MusterRollSheet initialMonth={toMonth(date)} onClose={() => setIsExporting(false)} />}
+    </>
+  );
+}
+
+function NoMembers() {
+  const { t } = useTranslation('attendance');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="people"
+      title={t('team.empty.title')}
+      message={t('team.empty.message')}
+      action={{
+        label: t('team.empty.action'),
+        icon: 'add',
+        onPress: () => navigation.navigate('EmployeeForm'),
+      }}
+    />
+  );
+}

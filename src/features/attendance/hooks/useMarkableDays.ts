@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+
+import { api, type AttendanceDay } from '@/store/api';
+import { usePagedList } from '@/store/usePagedList';
+import { useCurrentMember } from '@/store/useSession';
+
+const MAX_PAGE_SIZE = 500;
+
+function dependsOnMarking(day: AttendanceDay): boolean {
+  return day.category === 'notMarked' || day.correctedBy !== null;
+}
+
+/** Returns every day of `date` that has no punch and that the caller may mark, those that depend on marking first. */
+export function useMarkableDays(date: string) {
+  const member = useCurrentMember();
+  const query = usePagedList(api.endpoints.listTeamAttendance, { date, limit: MAX_PAGE_SIZE });
+  const { loadMore, currentData, error } = query;
+
+  // Marking everyone at once must include the later pages.
+  useEffect(() => {
+    if (currentData?.nextCursor && !error) loadMore();
+  }, [currentData, error, loadMore]);
+
+  const days = (currentData?.items ?? [])
+    .filter((day) => day.punches.length === 0 && (day.memberId !== member.id || member.appRole === 'owner'))
+    .sort((first, second) => Number(dependsOnMarking(second)) - Number(dependsOnMarking(first)));
+  return { query, days };
+}
