@@ -4,19 +4,14 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"kaamkaaj/api"
-	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/apitest"
 	"kaamkaaj/internal/civil"
 )
 
 func getPunchStatus(client *apitest.Client) *api.PunchStatus {
-	actor := access.Actor{CompanyID: client.GetCompanyID(), MemberID: client.GetMemberID()}
-	status, err := client.Server.Services.Attendance.GetPunchStatus(client.Server.T.Context(), actor)
-	require.NoError(client.Server.T, err)
-	return status
+	return apitest.Decode[api.OptionalPunchStatus](client.Get("/punches/status")).PunchStatus
 }
 
 func TestPunchStateFollowsTheWorkDaysLastPunch(t *testing.T) {

@@ -8,7 +8,7 @@ import { MonthGrid } from '@/shared/components/MonthGrid';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { getToday } from '@/shared/format/date';
+import { getToday, listDatesInMonth } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
 import { makeStyles } from '@/shared/theme/makeStyles';
 import type { Tone } from '@/shared/theme/themes';
@@ -33,8 +33,8 @@ export function AttendanceCalendar({ month, days, onSelectDate }: AttendanceCale
   return (
     <Card variant="lead" gap="md" style={styles.card}>
       <MonthGrid
-        month={month}
-        renderDay={(date) => (
+        days={listDatesInMonth(month).map((date) => ({ date }))}
+        renderDay={({ date }) => (
           <DayCell
             date={date}
             day={days.find((day) => day.date === date)}

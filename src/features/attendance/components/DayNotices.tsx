@@ -4,8 +4,8 @@ import { confirmAction } from '@/shared/components/confirm';
 import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
+import { useErrorToast } from '@/shared/components/useErrorToast';
 import { formatDateTime, formatTimeRange } from '@/shared/format/date';
-import { useErrorText } from '@/shared/i18n/useErrorText';
 import {
   useAcceptAttendanceFlagsMutation,
   useCancelCorrectionRequestMutation,
@@ -16,12 +16,8 @@ import {
 
 /** Returns a function that awaits a write and shows its result in a toast. */
 function useResultToast(): (write: { unwrap: () => Promise<unknown> }, successText: string) => Promise<void> {
-  const getErrorText = useErrorText();
-  return (write, successText) =>
-    write.unwrap().then(
-      () => showToast(successText),
-      (error: unknown) => showToast(getErrorText(error), 'danger'),
-    );
+  const showError = useErrorToast();
+  return (write, successText) => write.unwrap().then(() => showToast(successText), showError);
 }
 
 export function FlagNotice({ log: { day, canCorrect } }: { log: AttendanceLog }) {
