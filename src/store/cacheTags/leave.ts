@@ -1,7 +1,8 @@
 import type { CacheTag, CacheTags } from './cacheTags';
 
 /** Counted days and balances are derived from these, so a change to any of them changes what leave shows. */
-const BALANCE_SOURCES: CacheTag[] = ['LeaveTypes', 'Company', 'Holidays', 'Shifts', 'Members', 'Attendance'];
+const SETTINGS: CacheTag[] = ['LeaveTypes', 'Company', 'Holidays', 'Shifts', 'Members'];
+const BALANCE_SOURCES: CacheTag[] = [...SETTINGS, 'Attendance'];
 
 /** Approved leave decides day statuses and pay. */
 const LEAVE_EFFECTS: CacheTag[] = ['Attendance', 'Payroll'];
@@ -10,7 +11,8 @@ export const leaveCacheTags: CacheTags = {
   listLeaveBalances: BALANCE_SOURCES,
   getLeaveStatement: BALANCE_SOURCES,
   listLeaveRequests: BALANCE_SOURCES,
-  listLeaveApprovals: BALANCE_SOURCES,
+  // The tab badge keeps this query active, and every punch invalidates Attendance.
+  listLeaveApprovals: SETTINGS,
   getLeaveCalendar: BALANCE_SOURCES,
   previewLeaveRequest: BALANCE_SOURCES,
   createLeaveRequest: LEAVE_EFFECTS,

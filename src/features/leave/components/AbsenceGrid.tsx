@@ -67,7 +67,7 @@ function DayCell({
   const { tints } = useTheme();
   const { date, approvedCount, pendingCount, holidayName } = day;
   const marker = getDayMarker(day);
-  const awayCount = approvedCount + pendingCount;
+  const awayCount = approvedCount || pendingCount;
   const markerColor = isSelected ? 'onPrimary' : marker?.tone;
 
   return (
@@ -89,6 +89,7 @@ function DayCell({
       <Text variant="smallStrong" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.3}>
         {Number(date.slice(8))}
       </Text>
+      {approvedCount > 0 && pendingCount > 0 && <View style={styles.pendingDot} />}
       {marker && (
         <View style={styles.marker}>
           <Icon name={marker.icon} size={11} color={markerColor} />
@@ -103,7 +104,7 @@ function DayCell({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, accents }) => ({
   cell: {
     flexGrow: 1,
     alignItems: 'center',
@@ -112,6 +113,15 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.field,
     borderWidth: 1.5,
     borderColor: 'transparent',
+  },
+  pendingDot: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    width: 8,
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: accents.warning,
   },
   today: { borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },

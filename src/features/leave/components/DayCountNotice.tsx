@@ -35,7 +35,9 @@ export function DayCountNotice({ query, isPaid }: DayCountNoticeProps) {
   const title = preview.days > 0 ? t('request.counted', { days: formatDays(preview.days) }) : undefined;
   if (preview.refusal) {
     const { code, params } = preview.refusal;
-    return <Notice tone="danger" title={title} message={getErrorText(createApiError(code, { params }))} />;
+    // The form opens on today, which may be a day off through no mistake of the user.
+    const tone = code === 'LEAVE_NO_WORKING_DAYS' ? 'neutral' : 'danger';
+    return <Notice tone={tone} title={title} message={getErrorText(createApiError(code, { params }))} />;
   }
 
   const notes = [t(isPaid ? 'request.paidNote' : 'request.unpaidNote')];

@@ -9,8 +9,8 @@ import { Pill } from '@/shared/components/Pill';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
+import { useErrorToast } from '@/shared/components/useErrorToast';
 import { formatDateRange } from '@/shared/format/date';
-import { useErrorText } from '@/shared/i18n/useErrorText';
 import { spacing } from '@/shared/theme/tokens';
 import { useCancelLeaveRequestMutation, type LeaveRequest } from '@/store/api';
 
@@ -20,7 +20,7 @@ import { LeaveSummary } from './LeaveSummary';
 /** One request in a member's history. */
 export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
   const { t } = useTranslation('leave');
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const [cancelRequest, { isLoading }] = useCancelLeaveRequestMutation();
   const dates = formatDateRange(request.from, request.to);
   const tone = STATUS_TONES[request.status];
@@ -35,7 +35,7 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
     });
     if (!isConfirmed) return;
     const { error } = await cancelRequest({ id: request.id });
-    if (error) showToast(getErrorText(error), 'danger');
+    if (error) showError(error);
     else showToast(t('cancellation.done'));
   }
 

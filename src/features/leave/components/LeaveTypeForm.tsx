@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
 import { confirmAction } from '@/shared/components/confirm';
 import { showToast } from '@/shared/components/toast';
+import { useErrorToast } from '@/shared/components/useErrorToast';
 import { ChoiceField } from '@/shared/forms/ChoiceField';
 import { FormScreen } from '@/shared/forms/FormScreen';
 import { FormSection } from '@/shared/forms/FormSection';
@@ -15,7 +16,6 @@ import { requiredText } from '@/shared/forms/schemas';
 import { SwitchField } from '@/shared/forms/SwitchField';
 import { TextField } from '@/shared/forms/TextField';
 import { useAppForm } from '@/shared/forms/useAppForm';
-import { useErrorText } from '@/shared/i18n/useErrorText';
 import {
   useArchiveLeaveTypeMutation,
   useCreateLeaveTypeMutation,
@@ -135,7 +135,7 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
 function RemoveTypeButton({ leaveType, onConfirm }: { leaveType: LeaveType; onConfirm: () => void }) {
   const { t } = useTranslation(['leave', 'common']);
   const navigation = useNavigation();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const name = useLeaveTypeName()(leaveType.name);
   const [archiveType, { isLoading }] = useArchiveLeaveTypeMutation();
 
@@ -149,7 +149,7 @@ function RemoveTypeButton({ leaveType, onConfirm }: { leaveType: LeaveType; onCo
     if (!isConfirmed) return;
     onConfirm();
     const { error } = await archiveType({ id: leaveType.id });
-    if (error) return showToast(getErrorText(error), 'danger');
+    if (error) return showError(error);
     showToast(t('types.removed'));
     navigation.goBack();
   }

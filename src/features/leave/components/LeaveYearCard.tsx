@@ -4,8 +4,8 @@ import { confirmAction } from '@/shared/components/confirm';
 import { OptionList } from '@/shared/components/OptionList';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
+import { useErrorToast } from '@/shared/components/useErrorToast';
 import { FormSection } from '@/shared/forms/FormSection';
-import { useErrorText } from '@/shared/i18n/useErrorText';
 import { useUpdateCompanyMutation, type LeaveYear } from '@/store/api';
 import { useCurrentMember } from '@/store/useSession';
 
@@ -14,7 +14,7 @@ const LEAVE_YEARS: LeaveYear[] = ['calendar', 'financial'];
 /** The company's leave year, which only the owner can change. */
 export function LeaveYearCard({ leaveYear }: { leaveYear: LeaveYear }) {
   const { t } = useTranslation('leave');
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const isOwner = useCurrentMember().appRole === 'owner';
   const [updateCompany] = useUpdateCompanyMutation();
 
@@ -27,7 +27,7 @@ export function LeaveYearCard({ leaveYear }: { leaveYear: LeaveYear }) {
     });
     if (!isConfirmed) return;
     const { error } = await updateCompany({ companyUpdate: { leaveYear: selected } });
-    if (error) showToast(getErrorText(error), 'danger');
+    if (error) showError(error);
     else showToast(t('year.changed'));
   }
 

@@ -10,7 +10,7 @@ export default {
     period: 'Leave year {{year}}',
     left: 'left',
     taken: 'taken',
-    outOf: 'of {{days}}',
+    outOf: '{{days}} in all',
     pending: '{{days}} pending',
     noLimit: 'No limit',
     limitedLabel: '{{name}}: {{balance}} of {{entitlement}} left',

@@ -10,7 +10,7 @@ export default {
     period: 'छुट्टी का साल {{year}}',
     left: 'बाकी',
     taken: 'ली गईं',
-    outOf: '{{days}} में से',
+    outOf: 'कुल {{days}}',
     pending: '{{days}} की अर्ज़ी',
     noLimit: 'कोई सीमा नहीं',
     limitedLabel: '{{name}}: {{entitlement}} में से {{balance}} बाकी',
