@@ -12,3 +12,8 @@ export const STATUS_TONES: Record<LeaveStatus, Tone> = {
 export function formatLeaveYear({ year, to }: LeavePeriod): string {
   return to.startsWith(String(year)) ? String(year) : `${year}–${to.slice(2, 4)}`;
 }
+
+/** Leave types are shown three to a row, except four, which would leave one alone. */
+export function getColumnCount(typeCount: number): number {
+  return typeCount === 4 ? 2 : 3;
+}

@@ -14,6 +14,7 @@ import type { Tone } from '@/shared/theme/themes';
 import { radii, spacing } from '@/shared/theme/tokens';
 import type { LeaveBalance, LeaveBalanceList } from '@/store/api';
 
+import { getColumnCount } from '../display';
 import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
 
 interface BalanceRingsProps {
@@ -45,7 +46,7 @@ export function BalanceRings({ query, memberId }: BalanceRingsProps) {
                 key={balance.typeId}
                 balance={balance}
                 tone={RING_TONES[index % RING_TONES.length] ?? 'primary'}
-                columnCount={items.length === 4 ? 2 : 3}
+                columnCount={getColumnCount(items.length)}
                 onPress={() => navigation.navigate('LeaveStatement', { typeId: balance.typeId, memberId })}
               />
             ))}

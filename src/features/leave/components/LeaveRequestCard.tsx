@@ -48,7 +48,7 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
         <Pill label={t(`statuses.${request.status}`)} tone={tone} />
       </Row>
       {(request.reason !== '' || request.canCancel) && (
-        <Row justify="space-between" gap="sm" style={request.canCancel && styles.actionRow}>
+        <Row justify="space-between" gap="sm">
           <Text variant="small" style={styles.reason}>
             {request.reason}
           </Text>
@@ -59,6 +59,7 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
               tone="danger"
               label={t('cancellation.action')}
               loading={isLoading}
+              style={styles.action}
               onPress={confirmCancellation}
             />
           )}
@@ -78,5 +79,5 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
 const styles = StyleSheet.create({
   reason: { flex: 1 },
   // The text button's touch target reaches into the card's padding.
-  actionRow: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 });

@@ -10,6 +10,7 @@ import { makeStyles } from '@/shared/theme/makeStyles';
 import { radii, spacing } from '@/shared/theme/tokens';
 import type { LeaveBalance } from '@/store/api';
 
+import { getColumnCount } from '../display';
 import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
 
 interface LeaveTypeTilesProps {
@@ -23,6 +24,8 @@ export function LeaveTypeTiles({ balances, value, onChange }: LeaveTypeTilesProp
   const { t } = useTranslation('leave');
   const styles = useStyles();
   const getTypeName = useLeaveTypeName();
+  // Leaves room for the gaps; the tiles grow to fill the row.
+  const flexBasis = `${85 / getColumnCount(balances.length)}%` as const;
 
   if (balances.length === 0) return <Notice tone="warning" message={t('balance.noTypes')} />;
   return (
@@ -36,7 +39,7 @@ export function LeaveTypeTiles({ balances, value, onChange }: LeaveTypeTilesProp
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(typeId)}
-            style={[styles.tile, isSelected && styles.selected]}
+            style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
           >
             <Text variant="smallStrong" color={color} align="center">
               {getTypeName(name)}
@@ -63,7 +66,6 @@ export function LeaveTypeTiles({ balances, value, onChange }: LeaveTypeTilesProp
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '28%',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
