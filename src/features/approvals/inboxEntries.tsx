@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CorrectionApprovalCard } from '@/features/attendance/components/CorrectionApprovalCard';
 import { LeaveApprovalCard } from '@/features/leave/components/LeaveApprovalCard';
 
 import type { PendingRequests, RequestKind } from './hooks/usePendingRequests';
@@ -20,10 +21,13 @@ function createEntry(
 }
 
 /** Merges the requests of every kind, oldest first. */
-export function listInboxEntries({ leave }: PendingRequests): InboxEntry[] {
+export function listInboxEntries({ leave, correction }: PendingRequests): InboxEntry[] {
   return [
     ...leave.items.map((approval) =>
       createEntry('leave', approval.request, <LeaveApprovalCard approval={approval} />),
+    ),
+    ...correction.items.map((request) =>
+      createEntry('correction', request, <CorrectionApprovalCard request={request} />),
     ),
   ].sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
 }
