@@ -23,7 +23,7 @@ func IsScientific(text string) bool { return scientificPattern.MatchString(text)
 // ParseAmount returns the paise of an amount in rupees, such as "Rs. 1,00,000/-".
 // It refuses "20.000" and "20000,50" in a CSV file, whose separators could mean either thing.
 func (t *Table) ParseAmount(text string) (paise int64, isValid bool) {
-	text = currencyPattern.ReplaceAllString(textinput.NormalizeDigits(text), "")
+	text = currencyPattern.ReplaceAllString(textinput.NormalizeDigits(textinput.CleanLine(text)), "")
 	// The result of a formula, such as 8333.3333, has more decimals than its cell shows.
 	if longFractionPattern.MatchString(text) || (t.IsWorkbook && anyFractionPattern.MatchString(text)) {
 		number, _ := strconv.ParseFloat(text, 64)
