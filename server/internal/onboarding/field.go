@@ -147,7 +147,7 @@ func newAmountField(id string, fieldNames names, set func(*importRow, *int64), g
 	return field{
 		id: id, names: fieldNames, isAmount: true,
 		read: func(row *importRow, text string) api.FieldErrorCode {
-			amount, isValid := row.table.ParseAmount(text)
+			amount, isValid := spreadsheet.ParseAmount(text)
 			if !isValid {
 				return api.FieldErrorCodeInvalidAmount
 			}

@@ -52,7 +52,7 @@ func (r Row) GetCell(columnIndex int) string {
 	return r.Cells[columnIndex]
 }
 
-// Read reads a UTF-8 CSV file, or the first visible sheet with data of an .xlsx file.
+// Read reads a UTF-8 CSV file, or the first visible sheet with a table of an .xlsx file.
 // It returns REQUEST_TOO_LARGE, or an error whose code starts with FILE_.
 func Read(input io.Reader) (*Table, error) {
 	content, err := io.ReadAll(io.LimitReader(input, maxFileBytes+1))

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"errors"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -14,11 +15,12 @@ import (
 	"kaamkaaj/internal/optional"
 )
 
-// firstInexactNumber is the first number with more than the 15 digits that Excel keeps.
+// firstInexactNumber is the first number with more than 15 digits.
 const firstInexactNumber = 1e15
 
-// zeroFilledPattern matches digits that may be a number whose end Excel replaced with zeros.
-var zeroFilledPattern = regexp.MustCompile(`^[1-9][0-9]{14}0+$`)
+// zeroFilledPattern matches digits whose end Excel may have replaced with zeros: it keeps 15 digits of a number,
+// and only 6 of a long number that it saves in a CSV file.
+var zeroFilledPattern = regexp.MustCompile(`^[1-9](?:[0-9]{14}0+|[0-9]{5}0{6,})$`)
 
 func (t *Table) readWorkbook(content []byte) (err error) {
 	if err := checkUnpackedSize(content); err != nil {
@@ -39,11 +41,17 @@ func (t *Table) readWorkbook(content []byte) (err error) {
 		if isVisible, _ := workbook.GetSheetVisible(sheetName); !isVisible {
 			continue
 		}
-		if err := t.readSheet(workbook, sheetName); err != nil || len(t.Rows) > 0 {
+		if err := t.readSheet(workbook, sheetName); err != nil || slices.ContainsFunc(t.Rows, hasSeveralValues) {
 			return err
 		}
+		// The sheet is empty, or a cover with lines of text.
+		t.Rows = nil
 	}
 	return nil
+}
+
+func hasSeveralValues(row Row) bool {
+	return slices.ContainsFunc(row.Cells[slices.IndexFunc(row.Cells, hasText)+1:], hasText)
 }
 
 // checkUnpackedSize can trust the declared sizes, because archive/zip reads no further than them.
@@ -105,10 +113,9 @@ func resolveLongNumber(workbook *excelize.File, sheetName, cellName, text string
 	if typeErr != nil || parseErr != nil || (cellType != excelize.CellTypeNumber && cellType != excelize.CellTypeUnset) {
 		return text
 	}
-	// A number with six significant digits at most has been through a CSV file, as in 5.01001E+13.
-	scientific := strconv.FormatFloat(number, 'E', -1, 64)
-	if number >= firstInexactNumber || len(scientific) <= len("5.01001E+13") {
-		return scientific
+	digits := strconv.FormatFloat(number, 'f', -1, 64)
+	if number >= firstInexactNumber || zeroFilledPattern.MatchString(digits) {
+		return strconv.FormatFloat(number, 'E', -1, 64)
 	}
-	return strconv.FormatFloat(number, 'f', -1, 64)
+	return digits
 }

@@ -47,7 +47,7 @@ func TestParseAmountReadsRupeesAsPeopleWriteThem(t *testing.T) {
 		"20000": 20_000_00, "₹20,000.00": 20_000_00, "Rs. 12,000/-": 12_000_00, "1,00,000": 1_00_000_00, "100,000": 1_00_000_00,
 		"INR 15000.5": 15_000_50, "रु. १२०००": 12_000_00, "20\u00a0000": 20_000_00, "8333.33333333": 8_333_33, "0": 0,
 	} {
-		actual, isValid := csvTable.ParseAmount(text)
+		actual, isValid := spreadsheet.ParseAmount(text)
 		assert.True(t, isValid, text)
 		assert.Equal(t, expected, actual, text)
 	}
@@ -55,7 +55,7 @@ func TestParseAmountReadsRupeesAsPeopleWriteThem(t *testing.T) {
 
 func TestParseAmountRefusesWhatItWouldHaveToGuess(t *testing.T) {
 	for _, text := range []string{"20.000", "20000,50", "20.000,50", "-500", "(500)", "20k", "1.2E+05", "$500", "99999999999999999999"} {
-		_, isValid := csvTable.ParseAmount(text)
+		_, isValid := spreadsheet.ParseAmount(text)
 		assert.False(t, isValid, text)
 	}
 }

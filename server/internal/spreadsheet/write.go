@@ -116,6 +116,9 @@ func formatCSVCell(cell any) string {
 	case nil:
 		return ""
 	case Amount:
+		if value < 0 {
+			return "-" + money.FormatDecimal(int64(-value))
+		}
 		return money.FormatDecimal(int64(value))
 	case string:
 		if strings.IndexAny(value, formulaPrefixes) == 0 {
