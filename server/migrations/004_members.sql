@@ -68,7 +68,7 @@ CREATE TABLE shift_assignments (
     shift_id       uuid NOT NULL,
     PRIMARY KEY (company_id, member_id, effective_from),
     FOREIGN KEY (company_id, member_id) REFERENCES members (company_id, id) ON DELETE CASCADE,
-    FOREIGN KEY (company_id, shift_id) REFERENCES shifts (company_id, id) DEFERRABLE INITIALLY DEFERRED
+    FOREIGN KEY (company_id, shift_id) REFERENCES shifts (company_id, id)
 );
 
 -- Effective-dated like shift_assignments. Amounts are monthly, in paise.

@@ -662,7 +662,8 @@ schemas:
   MemberInput:
     description: >-
       Creation requires `name`, `doj`, and `mobile` unless `attendanceMode` is `manual`.
-      In an update, an omitted or masked field keeps its value, and empty text clears an optional field.
+      In an update, an omitted or masked field keeps its value, empty text clears an optional field,
+      and `salary` requires `effectiveFrom`.
     type: object
     properties:
       name: { type: string, maxLength: 100 }

@@ -124,3 +124,15 @@ func TestAFormerMemberDoesNotKeepAnOfficeInUse(t *testing.T) {
 
 	assert.Len(t, apitest.Decode[api.OfficeList](owner.Get("/offices")).Items, 1)
 }
+
+func TestDeletingTheCompanyRowRemovesItsPeopleAndSchedule(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).MustCreateCompany()
+	owner.MustAddMember(apitest.JSON{"shiftId": owner.MustAddNightShift().ID, "salary": apitest.JSON{"basic": 100}})
+
+	require.NoError(t, owner.Server.DB.Session(t.Context()).Exec("DELETE FROM companies").Error)
+
+	for tableName, rows := range owner.Server.DumpTables() {
+		assert.NotContains(t, rows, owner.GetCompanyID().String(), tableName)
+	}
+}

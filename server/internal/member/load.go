@@ -63,7 +63,7 @@ func (s *Service) LoadEmployed(ctx context.Context, companyID uuid.UUID, from, t
 	return findMembers(filterEmployed(s.queryMembers(ctx, companyID, allColumns), from, to))
 }
 
-// LoadRoster is LoadEmployed without contact, personal and payment details, and about twice as fast.
+// LoadRoster is LoadEmployed without contact, personal and payment details.
 func (s *Service) LoadRoster(ctx context.Context, companyID uuid.UUID, from, to civil.Date) ([]Member, error) {
 	return findMembers(filterEmployed(s.queryMembers(ctx, companyID, attendanceColumns), from, to))
 }

@@ -44,6 +44,15 @@ func TestASalaryReplacesTheOneWithTheSameDate(t *testing.T) {
 	assert.Equal(t, []api.SalaryStructure{corrected}, listSalaries(owner, memberID))
 }
 
+func TestASalaryInAnUpdateNeedsItsDate(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).MustCreateCompany()
+
+	response := owner.UpdateMember(owner.MustAddMember().ID, apitest.JSON{"salary": apitest.JSON{"basic": 24_000_00}})
+
+	response.RequireFieldError("salary.effectiveFrom", api.FieldErrorCodeRequired)
+}
+
 func TestDeletingARaiseRestoresTheEarlierSalary(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).MustCreateCompany()

@@ -61,6 +61,10 @@ func (s *Service) applyUpdate(ctx context.Context, actor access.Actor, memberID 
 	}
 	input, fieldErrors := setup.normalize(input)
 	setup.checkReferences(&fieldErrors, input.OfficeID, input.ShiftID)
+	// The default of a new member, the joining date, would rewrite every earlier month's pay.
+	if input.Salary != nil && input.Salary.EffectiveFrom == nil {
+		fieldErrors.Add("salary.effectiveFrom", api.FieldErrorCodeRequired)
+	}
 
 	updated := stored
 	updated.Periods = slices.Clone(stored.Periods)

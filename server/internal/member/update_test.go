@@ -72,7 +72,7 @@ func TestHRCannotMakeTheOwnersChanges(t *testing.T) {
 		"edit the owner":       hr.UpdateMember(owner.GetMemberID(), apitest.JSON{"name": "Someone"}),
 		"deactivate the owner": hr.DeactivateMember(owner.GetMemberID(), "2026-06-01"),
 		"own bank account":     hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"bankAccount": "123456789"}),
-		"own salary in edit":   hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"salary": apitest.JSON{"basic": 1}}),
+		"own salary in edit":   hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"salary": apitest.JSON{"basic": 1, "effectiveFrom": "2026-06-01"}}),
 		"own salary":           hr.Post(apitest.FormatMemberPath(hr.GetMemberID(), "/salary-structures"), apitest.JSON{"basic": 1}),
 	}
 	for name, response := range responses {
