@@ -21,7 +21,7 @@ const STAFF_ROLES: readonly AppRole[] = ['hr', 'employee'];
 const menu: Record<MenuGroupName, MenuItem[]> = {
   personal: [
     { route: 'MyAttendance', icon: 'time-outline', tone: 'success', roles: HR_ONLY },
-    { route: 'MyLeave', icon: 'airplane-outline', tone: 'primary', roles: HR_ONLY },
+    { route: 'MyLeave', icon: 'sunny-outline', tone: 'primary', roles: HR_ONLY },
     { route: 'MySalary', icon: 'wallet-outline', tone: 'warning', roles: HR_ONLY },
   ],
   workplace: [
@@ -36,7 +36,7 @@ const menu: Record<MenuGroupName, MenuItem[]> = {
     { route: 'CompanySettings', icon: 'business-outline', tone: 'primary', roles: OWNER_ROLES },
     { route: 'Offices', icon: 'location-outline', tone: 'primary', roles: OWNER_ROLES },
     { route: 'Shifts', icon: 'time-outline', tone: 'primary', roles: MANAGER_ROLES },
-    { route: 'LeaveTypes', icon: 'albums-outline', tone: 'primary', roles: OWNER_ROLES },
+    { route: 'LeaveTypes', icon: 'albums-outline', tone: 'primary', roles: MANAGER_ROLES },
     { route: 'PayrollRates', icon: 'calculator-outline', tone: 'primary', roles: OWNER_ROLES },
     { route: 'Plan', icon: 'card-outline', tone: 'primary', roles: OWNER_ROLES },
   ],

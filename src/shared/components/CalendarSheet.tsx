@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { Calendar, enGB, hi, registerTranslation } from 'react-native-paper-dates';
 
+import { spacing } from '@/shared/theme/tokens';
+
 import { BottomSheet } from './BottomSheet';
 import type { IconName } from './Icon';
 
@@ -66,4 +68,4 @@ export default function CalendarSheet({ title, date, min, max, onSelect, onClose
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 410 } });
+const styles = StyleSheet.create({ calendar: { height: 440, marginHorizontal: -spacing.md } });

@@ -49,7 +49,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.full,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: `${colors.outline}66`,
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },

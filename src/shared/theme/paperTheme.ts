@@ -1,11 +1,16 @@
 import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './themes';
-import { fontFamilies } from './typography';
+import { fontFamilies, typography } from './typography';
 
-const fonts = configureFonts({
-  config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 },
-});
+const baseFont = { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 } as const;
+
+const fonts = {
+  ...configureFonts({ config: baseFont }),
+  // The calendar sets its days in bodySmall and its month in titleSmall.
+  bodySmall: { ...baseFont, ...typography.body },
+  titleSmall: { ...baseFont, ...typography.heading },
+};
 
 /** Maps the app's colours onto Paper, with flat card-coloured surfaces in place of tonal elevation. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
@@ -31,7 +36,7 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       surface: colors.card,
       onSurface: colors.text,
       surfaceVariant: colors.track,
-      onSurfaceVariant: colors.textSecondary,
+      onSurfaceVariant: colors.text,
       outline: colors.outline,
       outlineVariant: colors.divider,
       onSurfaceDisabled: colors.outline,

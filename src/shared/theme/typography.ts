@@ -1,11 +1,20 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 /** Each weight is its own family, because Android does not select a custom font's file by `fontWeight`. */
-export const fontFamilies = {
+export const fontNames = {
   regular: 'Mukta-Regular',
   semibold: 'Mukta-SemiBold',
   bold: 'Mukta-Bold',
 } as const;
+
+/** Browsers show the fallback while the font downloads. */
+const FALLBACK = Platform.select({ web: ', system-ui, sans-serif', default: '' });
+
+export const fontFamilies = {
+  regular: fontNames.regular + FALLBACK,
+  semibold: fontNames.semibold + FALLBACK,
+  bold: fontNames.bold + FALLBACK,
+};
 
 /** Line heights leave room for Devanagari vowel signs above and below the line. */
 export const typography = {

@@ -2,17 +2,29 @@ import { Mukta_400Regular } from '@expo-google-fonts/mukta/400Regular';
 import { Mukta_600SemiBold } from '@expo-google-fonts/mukta/600SemiBold';
 import { Mukta_700Bold } from '@expo-google-fonts/mukta/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { FontDisplay, useFonts } from 'expo-font';
+import { Platform } from 'react-native';
 
-import { fontFamilies } from './typography';
+import { fontNames } from './typography';
 
-/** Loads the bundled fonts. Returns true once text can be rendered, in the system font if loading failed. */
+const textFonts = {
+  [fontNames.regular]: Mukta_400Regular,
+  [fontNames.semibold]: Mukta_600SemiBold,
+  [fontNames.bold]: Mukta_700Bold,
+};
+
+const fontSources = {
+  ...Object.fromEntries(
+    Object.entries(textFonts).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]),
+  ),
+  ...Ionicons.font,
+};
+
+/**
+ * Loads the bundled fonts. Returns true once text can be rendered: at once in a browser, which swaps the fonts in
+ * as they arrive, and on a phone when loading has succeeded or failed.
+ */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts({
-    [fontFamilies.regular]: Mukta_400Regular,
-    [fontFamilies.semibold]: Mukta_600SemiBold,
-    [fontFamilies.bold]: Mukta_700Bold,
-    ...Ionicons.font,
-  });
-  return isLoaded || error !== null;
+  const [isLoaded, error] = useFonts(fontSources);
+  return Platform.OS === 'web' || isLoaded || error !== null;
 }

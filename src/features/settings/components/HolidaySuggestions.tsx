@@ -6,8 +6,8 @@ import { Card } from '@/shared/components/Card';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
+import { useErrorToast } from '@/shared/components/useErrorToast';
 import { useFormat } from '@/shared/format/useFormat';
-import { useErrorText } from '@/shared/i18n/useErrorText';
 import { useCreateHolidayMutation, useListHolidaySuggestionsQuery, type HolidayInput } from '@/store/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectLanguage } from '@/store/settingsSlice';
@@ -16,7 +16,7 @@ import { selectLanguage } from '@/store/settingsSlice';
 export function HolidaySuggestions({ year }: { year: number }) {
   const { t } = useTranslation(['settings', 'common']);
   const { formatDateWithWeekday } = useFormat();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const language = useAppSelector(selectLanguage);
   const { currentData, isFetching } = useListHolidaySuggestionsQuery({ year, language });
   const [createHoliday] = useCreateHolidayMutation();
@@ -30,7 +30,7 @@ export function HolidaySuggestions({ year }: { year: number }) {
       await Promise.all(holidays.map((holidayInput) => createHoliday({ holidayInput }).unwrap()));
       showToast(t('holiday.added', { count: holidays.length }));
     } catch (error) {
-      showToast(getErrorText(error), 'danger');
+      showErrorToast(error);
     } finally {
       setIsAdding(false);
     }

@@ -11,6 +11,7 @@ import { Row, Stack } from '@/shared/components/Stack';
 import { showToast } from '@/shared/components/toast';
 import { useErrorText } from '@/shared/i18n/useErrorText';
 import { spacing } from '@/shared/theme/tokens';
+import { toApiError } from '@/store/apiError';
 
 interface RecordCardProps extends Pick<
   ListRowProps,
@@ -47,7 +48,8 @@ export function RecordCard({ actions, ...row }: RecordCardProps) {
       await onDelete();
       showToast(t('record.deleted', { name }));
     } catch (error) {
-      setDeletionError(error);
+      // The store shows its own toast for a write without a connection.
+      if (toApiError(error).code !== 'NETWORK_ERROR') setDeletionError(error);
     } finally {
       setIsDeleting(false);
     }
