@@ -108,7 +108,12 @@ const overlays = [
   { name: 'a form with errors', path: '/settings/offices/edit', buttons: ['Save'], text: 'This is required' },
   { name: 'an option sheet', path: '/companies/new', buttons: ['State: Choose'], text: 'Assam' },
   { name: 'a confirmation', path: '/settings/shifts', buttons: ['Delete General'], text: 'Delete General?' },
-  { name: 'the calendar', path: '/holidays', buttons: ['Add holiday', 'Open calendar'], text: '28' },
+  {
+    name: 'the calendar',
+    path: '/settings/shifts',
+    buttons: ['General 9:30 AM – 6:30 PM Off: Sun 10 min grace', 'Open calendar'],
+    text: '28',
+  },
 ];
 
 for (const { name, path, buttons, text } of overlays) {
