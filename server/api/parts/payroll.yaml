@@ -637,12 +637,20 @@ schemas:
       professionalTaxSlabs: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/ProfessionalTaxSlab' }, description: An empty list returns to the slabs of the state. }
   PayrollRules:
     type: object
-    required: [settings, answered, firstOpenMonth, stateLeviesProfessionalTax]
+    required: [settings, answered, firstOpenMonth, stateLeviesProfessionalTax, defaultPfWageCaps]
     properties:
       settings: { $ref: '#/components/schemas/PayrollSettings' }
       answered: { type: boolean, description: Whether the owner has saved any settings. }
       firstOpenMonth: { type: string, format: month, description: The month from which a change reaches every run that is not finalised. }
       stateLeviesProfessionalTax: { type: boolean }
+      defaultPfWageCaps: { $ref: '#/components/schemas/PfWageCaps' }
+  PfWageCaps:
+    description: The `pfWageCap` that each rule set brings.
+    type: object
+    required: [basicPay, labourCode]
+    properties:
+      basicPay: { $ref: '#/components/schemas/Paise' }
+      labourCode: { $ref: '#/components/schemas/Paise' }
   ProfessionalTaxBasis:
     description: The period whose income selects a slab.
     type: string

@@ -64,13 +64,6 @@ func (f fixture) markJunePresent(memberID uuid.UUID, exceptions ...string) {
 	f.markDays(memberID, "present", dates...)
 }
 
-func (f fixture) punch(employee *apitest.Client, punchType, at string) {
-	f.SetNow(at)
-	employee.Post("/punches", JSON{
-		"id": uuid.New(), "type": punchType, "deviceAt": apitest.ParseTime(at), "lat": apitest.OfficeLat, "lng": apitest.OfficeLng, "accuracyM": 10,
-	}).RequireSuccess()
-}
-
 func (f fixture) deactivate(memberID uuid.UUID, lastWorkingDay string) {
 	f.owner.Post("/members/"+memberID.String()+"/deactivation", JSON{"lastWorkingDay": lastWorkingDay}).RequireSuccess()
 }

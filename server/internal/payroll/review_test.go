@@ -53,7 +53,7 @@ func TestReviewListsUndecidedRequestsAndFlags(t *testing.T) {
 	f := newFixture(t)
 	employee := f.addEmployee()
 	employee.Post("/leave", JSON{"typeId": employee.GetLeaveTypeID("Casual"), "from": "2026-06-08", "to": "2026-06-09", "reason": "Wedding"}).RequireSuccess()
-	f.punch(employee, "in", "2026-06-01 09:30")
+	employee.MustPunchAt("2026-06-01 09:30", "in")
 	f.SetNow("2026-06-03 10:00")
 	employee.Post("/correction-requests", JSON{"date": "2026-06-02", "inTime": "09:30", "outTime": "18:30", "reason": "Phone was off"}).RequireSuccess()
 
@@ -98,10 +98,10 @@ func TestMonthWithoutWorkIsFixedToNoPay(t *testing.T) {
 func TestDayOfUnderAnHourIsFixedToAbsent(t *testing.T) {
 	f := newFixture(t)
 	employee := f.addEmployee()
-	f.punch(employee, "in", "2026-06-01 09:30")
-	f.punch(employee, "out", "2026-06-01 10:29")
-	f.punch(employee, "in", "2026-06-02 09:30")
-	f.punch(employee, "out", "2026-06-02 10:30")
+	employee.MustPunchAt("2026-06-01 09:30", "in")
+	employee.MustPunchAt("2026-06-01 10:29", "out")
+	employee.MustPunchAt("2026-06-02 09:30", "in")
+	employee.MustPunchAt("2026-06-02 10:30", "out")
 	f.SetNow("2026-06-03 08:00")
 	run := f.owner.MustCreateRun("2026-06")
 
@@ -114,8 +114,7 @@ func TestDayOfUnderAnHourIsFixedToAbsent(t *testing.T) {
 // draftSundayWork drafts June for a member who worked on Sunday 07/06 and was absent on absence.
 func (f fixture) draftSundayWork(absence string) api.Payslip {
 	employee := f.addEmployee()
-	f.punch(employee, "in", "2026-06-07 09:30")
-	f.punch(employee, "out", "2026-06-07 18:30")
+	employee.MustWorkDay("2026-06-07")
 	f.endJune()
 	f.markJunePresent(employee.GetMemberID(), absence)
 	return f.draftSlip("2026-06", employee.GetMemberID())

@@ -47,6 +47,9 @@ func (s *Service) GetRules(ctx context.Context, actor access.Actor, month *civil
 	return api.PayrollRules{
 		Settings: presentSettings(history.getSaved(*month), employer.State, *month),
 		Answered: len(history) > 0, FirstOpenMonth: firstOpenMonth, StateLeviesProfessionalTax: isLevied,
+		DefaultPfWageCaps: api.PfWageCaps{
+			BasicPay: getDefaultWageCap(api.RuleSetBasicPay), LabourCode: getDefaultWageCap(api.RuleSetLabourCode),
+		},
 	}, nil
 }
 
