@@ -278,6 +278,7 @@ paths:
       x-roles: [hr, owner]
       x-allow-expired-plan: true
       parameters:
+        - { name: search, in: query, description: Part of a name., schema: { type: string, maxLength: 100 } }
         - { $ref: '#/components/parameters/Limit' }
         - { $ref: '#/components/parameters/Cursor' }
       responses:

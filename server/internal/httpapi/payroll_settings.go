@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"kaamkaaj/internal/database"
+	"kaamkaaj/internal/optional"
 )
 
 func (h *Handlers) ListPayrollSettings(ctx context.Context, request ListPayrollSettingsRequestObject) (ListPayrollSettingsResponseObject, error) {
@@ -34,7 +35,7 @@ func (h *Handlers) PreviewSalary(ctx context.Context, request PreviewSalaryReque
 
 func (h *Handlers) ListOpeningFigures(ctx context.Context, request ListOpeningFiguresRequestObject) (ListOpeningFiguresResponseObject, error) {
 	page := database.Page{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
-	result, err := h.Payroll.ListOpeningFigures(ctx, getActor(ctx), page)
+	result, err := h.Payroll.ListOpeningFigures(ctx, getActor(ctx), optional.Get(request.Params.Search), page)
 	return ListOpeningFigures200JSONResponse(result), err
 }
 

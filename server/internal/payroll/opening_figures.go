@@ -2,6 +2,8 @@ package payroll
 
 import (
 	"context"
+	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
@@ -12,11 +14,12 @@ import (
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/statutory"
+	"kaamkaaj/internal/textinput"
 )
 
-// ListOpeningFigures returns the salaried members of the month that is due, with their opening figures for its
-// financial year and the TDS estimate that follows.
-func (s *Service) ListOpeningFigures(ctx context.Context, actor access.Actor, page database.Page) (api.OpeningFiguresList, error) {
+// ListOpeningFigures returns the salaried members of the month that is due whose name contains search, with their
+// opening figures for its financial year and the TDS estimate that follows.
+func (s *Service) ListOpeningFigures(ctx context.Context, actor access.Actor, search string, page database.Page) (api.OpeningFiguresList, error) {
 	due, err := s.GetDue(ctx, actor.CompanyID)
 	if err != nil {
 		return api.OpeningFiguresList{}, err
@@ -29,6 +32,8 @@ func (s *Service) ListOpeningFigures(ctx context.Context, actor access.Actor, pa
 	if err != nil {
 		return api.OpeningFiguresList{}, err
 	}
+	search = strings.ToLower(textinput.CleanLine(search))
+	inputs = slices.DeleteFunc(inputs, func(input Input) bool { return !strings.Contains(strings.ToLower(input.Member.Name), search) })
 	inputs, nextCursor, err := database.SlicePage(inputs, page)
 	items := presentAll(inputs, func(input *Input) api.MemberOpeningFigures {
 		salary, history := input.getClosingSalary(), histories[input.Member.ID]

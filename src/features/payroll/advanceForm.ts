@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+
+import { positiveMoney } from '@/shared/forms/schemas';
+
+import { isWholeRupees } from './wholeRupees';
+
+export function createRupeeSchema(t: TFunction<'payroll'>) {
+  return positiveMoney.refine(isWholeRupees, t('wholeRupees'));
+}
+
+/** Says how long an instalment takes, once both amounts are typed. */
+export function describeRepayment(
+  t: TFunction<'payroll'>,
+  balance: number | null,
+  instalment: number | null,
+): string | undefined {
+  return balance && instalment
+    ? t('advances.monthCount', { count: Math.ceil(balance / instalment) })
+    : undefined;
+}

@@ -1,0 +1,117 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/shared/components/Avatar';
+import { Card } from '@/shared/components/Card';
+import { Divider } from '@/shared/components/Divider';
+import { Pill } from '@/shared/components/Pill';
+import { Row, Stack } from '@/shared/components/Stack';
+import type { TableColumn } from '@/shared/components/Table';
+import { Text } from '@/shared/components/Text';
+import { formatMoney } from '@/shared/format/money';
+import type { Payslip } from '@/store/api';
+
+function SlipPill({ slip }: { slip: Payslip }) {
+  const { t } = useTranslation('payroll');
+  if (slip.paidOn) return <Pill tone="success" icon="checkmark" label={t('status.paid')} />;
+  if (slip.status === 'finalised') return <Pill label={t('status.unpaid')} />;
+  if (slip.net < 0) return <Pill tone="danger" icon="alert-circle" label={t('status.negative')} />;
+  const hasManualDeduction = slip.otherDeductions.some(
+    ({ kind }) => kind === 'oneOff' || kind === 'previousMonth',
+  );
+  const isEdited = hasManualDeduction || slip.arrears > 0 || slip.tdsOverridden || slip.overrideReason !== '';
+  return isEdited ? <Pill tone="primary" label={t('run.edited')} /> : null;
+}
+
+function SlipName({ slip, detail }: { slip: Payslip; detail: string }) {
+  return (
+    <Row>
+      <Avatar name={slip.memberName} />
+      <Stack gap="none" fill>
+        <Text variant="bodyStrong">{slip.memberName}</Text>
+        <Row wrap gap="sm">
+          {detail !== '' && (
+            <Text variant="small" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+          <SlipPill slip={slip} />
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+function Figure({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <Stack gap="none">
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+function NetText({ slip }: { slip: Payslip }) {
+  return (
+    <Text variant="bodyStrong" color={slip.net < 0 ? 'danger' : 'text'}>
+      {formatMoney(slip.net)}
+    </Text>
+  );
+}
+
+/** One member's row of a run, on a phone. */
+export function SlipRow({ slip, onPress }: { slip: Payslip; onPress: () => void }) {
+  const { t } = useTranslation('payroll');
+  return (
+    <Card gap="sm" onPress={onPress}>
+      <SlipName
+        slip={slip}
+        detail={t('run.dayCount', { payable: slip.payableDays, employed: slip.employedDays })}
+      />
+      <Divider />
+      <Row wrap justify="space-between">
+        <Figure label={t('amounts.gross')}>
+          <Text>
+            {[formatMoney(slip.gross), slip.arrears > 0 && formatMoney(slip.arrears)]
+              .filter(Boolean)
+              .join(' + ')}
+          </Text>
+        </Figure>
+        <Figure label={t('amounts.deductions')}>
+          <Text>{formatMoney(slip.deductions)}</Text>
+        </Figure>
+        <Figure label={t('amounts.net')}>
+          <NetText slip={slip} />
+        </Figure>
+      </Row>
+    </Card>
+  );
+}
+
+/** The same row as table columns, for wide windows. */
+export function getSlipColumns(t: TFunction<'payroll'>): TableColumn<Payslip>[] {
+  return [
+    {
+      title: t('run.employee'),
+      flex: 3,
+      renderCell: (slip) => <SlipName slip={slip} detail={slip.designation} />,
+    },
+    {
+      title: t('amounts.days'),
+      align: 'right',
+      renderCell: (slip) => `${slip.payableDays} / ${slip.employedDays}`,
+    },
+    { title: t('amounts.gross'), align: 'right', renderCell: (slip) => formatMoney(slip.gross) },
+    {
+      title: t('amounts.additions'),
+      flex: 1.4,
+      align: 'right',
+      renderCell: (slip) => (slip.arrears > 0 ? formatMoney(slip.arrears) : '–'),
+    },
+    { title: t('amounts.deductions'), align: 'right', renderCell: (slip) => formatMoney(slip.deductions) },
+    { title: t('amounts.net'), align: 'right', renderCell: (slip) => <NetText slip={slip} /> },
+  ];
+}

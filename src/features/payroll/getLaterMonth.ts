@@ -1,0 +1,3 @@
+export function getLaterMonth(first: string, second: string): string {
+  return first > second ? first : second;
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FinalisedRunActions } from '@/features/payslips/components/FinalisedRunActions';
+import { HeaderBlock } from '@/shared/components/HeaderBlock';
+import { ListScreen } from '@/shared/components/ListScreen';
+import { QueryState } from '@/shared/components/QueryState';
+import { Screen } from '@/shared/components/Screen';
+import { SearchField } from '@/shared/components/SearchField';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { api, useGetPayrollRunQuery, type PayrollRun, type Payslip } from '@/store/api';
+import { usePagedList } from '@/store/usePagedList';
+
+import { CostBreakdown } from '../components/CostBreakdown';
+import { DraftMenu } from '../components/DraftMenu';
+import { FinaliseAction } from '../components/FinaliseAction';
+import { NoSalaries } from '../components/NoSalaries';
+import { FinalisedSlipSheet, MarkAllPaidButton } from '../components/PaymentActions';
+import { ReviewList } from '../components/ReviewList';
+import { RunHeader } from '../components/RunHeader';
+import { getSlipColumns, SlipRow } from '../components/SlipRow';
+import { useCanChangePay } from '../hooks/useCanChangePay';
+import { useDraftReview } from '../hooks/useDraftReview';
+
+/** A team smaller than this fits on a screen or two, and needs no search. */
+const MIN_SEARCHABLE_SLIP_COUNT = 10;
+
+export default function PayrollRunScreen({ route }: ScreenProps<'PayrollRun'>) {
+  const { t } = useTranslation('payroll');
+  const query = useGetPayrollRunQuery({ id: route.params.runId });
+
+  if (query.currentData) return <LoadedRun run={query.currentData} refetchRun={query.refetch} />;
+  return (
+    <Screen header={<HeaderBlock title={t('runs.title')} />}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function LoadedRun({ run, refetchRun }: { run: PayrollRun; refetchRun: () => unknown }) {
+  const { t } = useTranslation('payroll');
+  const navigation = useNavigation();
+  const canChangePay = useCanChangePay();
+  const isDraft = run.status === 'draft';
+  const { slipCount } = run.totals;
+  const review = useDraftReview(run.id, isDraft);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const slips = usePagedList(api.endpoints.listRunPayslips, { id: run.id, search: search || undefined });
+  const [selectedSlip, setSelectedSlip] = useState<Payslip>();
+
+  function openSlip(slip: Payslip) {
+    if (isDraft)
+      navigation.navigate(canChangePay(slip.memberId) ? 'PayrollRow' : 'Payslip', { payslipId: slip.id });
+    else setSelectedSlip(slip);
+  }
+
+  function renderFooter() {
+    if (isDraft) return <FinaliseAction run={run} review={review} />;
+    return run.paidCount < slipCount && <MarkAllPaidButton run={run} />;
+  }
+
+  return (
+    <ListScreen
+      header={<RunHeader run={run} right={isDraft && <DraftMenu run={run} review={review} />} />}
+      footer={renderFooter()}
+      query={slips}
+      onRefresh={() => Promise.all([refetchRun(), slips.refetch(), isDraft && review.query.refetch()])}
+      getKey={(slip) => slip.id}
+      renderItem={(slip) => <SlipRow slip={slip} onPress={() => openSlip(slip)} />}
+      table={{ columns: getSlipColumns(t), onPressRow: openSlip }}
+      empty={<NoSalaries title={t('run.emptyTitle')} isSearch={search !== ''} />}
+    >
+      {isDraft ? <ReviewList runId={run.id} review={review} /> : <FinalisedRunActions runId={run.id} />}
+      {slipCount > 0 && (
+        <>
+          <SectionHeading title={t('run.salaries')} />
+          <CostBreakdown totals={run.totals} />
+        </>
+      )}
+      {slipCount >= MIN_SEARCHABLE_SLIP_COUNT && (
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('run.search')} />
+      )}
+      {selectedSlip && <FinalisedSlipSheet slip={selectedSlip} onClose={() => setSelectedSlip(undefined)} />}
+    </ListScreen>
+  );
+}
