@@ -38,7 +38,7 @@ func (s *Service) LoadSetup(ctx context.Context, companyID uuid.UUID) (setup Set
 }
 
 // Create adds a member and then sends the invite, whose failure shows only in InviteStatus.
-// It returns VALIDATION_FAILED, or FORBIDDEN when HR grants a role.
+// It returns VALIDATION_FAILED, NOT_FOUND for an unknown office or shift, or FORBIDDEN when HR grants a role.
 func (s *Service) Create(ctx context.Context, actor access.Actor, input api.MemberInput) (api.Member, error) {
 	if !CanGrantRole(actor, input.AppRole) {
 		return api.Member{}, apperror.Forbidden("only the owner can grant a role other than employee")
@@ -46,6 +46,9 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, input api.Memb
 	members, err := database.Transact(ctx, s.deps.DB, func(ctx context.Context) ([]Member, error) {
 		setup, err := s.LoadSetup(ctx, actor.CompanyID)
 		if err != nil {
+			return nil, err
+		}
+		if err := setup.checkReferences(input); err != nil {
 			return nil, err
 		}
 		normalized, fieldErrors := setup.NormalizeNew(input)

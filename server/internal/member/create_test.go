@@ -54,14 +54,24 @@ func TestManualMembersNeedNoMobile(t *testing.T) {
 func TestCreateRefusesAnInvalidField(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).MustCreateCompany()
-	otherCompanyOwner := owner.Server.MustCreateCompany().Session.Member
 	invalidValues := apitest.JSON{
 		"mobile": "12345", "email": "asha", "dob": "2030-01-01", "pan": "123", "bankAccount": "••••••••7890", "appRole": "owner",
-		"shiftId": otherCompanyOwner.ShiftID, "officeId": otherCompanyOwner.OfficeID,
 	}
 	for field, value := range invalidValues {
 		body := apitest.Merge(apitest.JSON{"name": "Asha", "mobile": "9000000001", "doj": "2026-01-01"}, apitest.JSON{field: value})
 		owner.Post("/members", body).RequireFieldError(field, api.FieldErrorCodeInvalid)
+	}
+}
+
+func TestAnotherCompanysShiftAndOfficeAreNotFound(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).MustCreateCompany()
+	memberID, stranger := owner.MustAddMember().ID, owner.Server.MustCreateCompany().Session.Member
+
+	for _, reference := range []apitest.JSON{{"shiftId": stranger.ShiftID}, {"officeId": stranger.OfficeID}} {
+		body := apitest.Merge(apitest.JSON{"name": "Asha", "mobile": "9000000001", "doj": "2026-01-01"}, reference)
+		owner.Post("/members", body).RequireError(api.ErrorCodeNotFound)
+		owner.UpdateMember(memberID, reference).RequireError(api.ErrorCodeNotFound)
 	}
 }
 

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"kaamkaaj/api"
+	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/company"
 	"kaamkaaj/internal/encryption"
@@ -64,17 +65,18 @@ func (s Setup) NormalizeNew(input api.MemberInput) (api.MemberInput, validation.
 			fieldErrors.Add(field.name, api.FieldErrorCodeInvalid)
 		}
 	}
-	s.checkReferences(&fieldErrors, input.OfficeID, input.ShiftID)
 	return normalized, fieldErrors
 }
 
-func (s Setup) checkReferences(fieldErrors *validation.Errors, officeID, shiftID *uuid.UUID) {
-	if officeID != nil && !s.hasOffice(*officeID) {
-		fieldErrors.Add("officeId", api.FieldErrorCodeInvalid)
+// checkReferences returns NOT_FOUND for an office or shift that the company does not have.
+func (s Setup) checkReferences(input api.MemberInput) error {
+	if input.OfficeID != nil && !s.hasOffice(*input.OfficeID) {
+		return apperror.NotFound("office")
 	}
-	if shiftID != nil && !s.hasShift(*shiftID) {
-		fieldErrors.Add("shiftId", api.FieldErrorCodeInvalid)
+	if input.ShiftID != nil && !s.hasShift(*input.ShiftID) {
+		return apperror.NotFound("shift")
 	}
+	return nil
 }
 
 func (s Setup) normalize(input api.MemberInput) (api.MemberInput, validation.Errors) {

@@ -59,8 +59,10 @@ func (s *Service) applyUpdate(ctx context.Context, actor access.Actor, memberID 
 	if input, err = s.omitUnchangedReferences(ctx, &stored, input); err != nil {
 		return edit{}, err
 	}
+	if err := setup.checkReferences(input); err != nil {
+		return edit{}, err
+	}
 	input, fieldErrors := setup.normalize(input)
-	setup.checkReferences(&fieldErrors, input.OfficeID, input.ShiftID)
 	// The default of a new member, the joining date, would rewrite every earlier month's pay.
 	if input.Salary != nil && input.Salary.EffectiveFrom == nil {
 		fieldErrors.Add("salary.effectiveFrom", api.FieldErrorCodeRequired)
