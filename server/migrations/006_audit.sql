@@ -16,5 +16,6 @@ CREATE TABLE audit_entries (
 );
 
 CREATE INDEX audit_entries_by_time ON audit_entries (company_id, at DESC, id DESC);
+CREATE INDEX audit_entries_by_action ON audit_entries (company_id, action);
 CREATE INDEX audit_entries_by_actor ON audit_entries (company_id, actor_id);
 CREATE INDEX audit_entries_by_member ON audit_entries (company_id, member_id);

@@ -1,3 +1,7 @@
 package httpapi
 
-type HomeServices struct{}
+import "kaamkaaj/internal/dashboard"
+
+type HomeServices struct {
+	Dashboard *dashboard.Service
+}
