@@ -11,6 +11,8 @@ import (
 const (
 	periodicRetryCount = 3
 	periodicTimeout    = time.Hour
+	// duplicateWindow is short because asynq keeps the lock of a failed task until it expires.
+	duplicateWindow = time.Minute
 )
 
 // Periodic is a job on a schedule. Run must be idempotent: every server copy schedules it, and a failure is retried.
@@ -32,7 +34,7 @@ func (r *Runner) registerPeriodic(mux *asynq.ServeMux, scheduler *asynq.Schedule
 	})
 	// Unique drops the occurrences of other server copies while this one is queued or running.
 	_, err := scheduler.Register(job.Schedule, asynq.NewTask(job.Name, nil),
-		asynq.Unique(periodicTimeout), asynq.Timeout(periodicTimeout), asynq.MaxRetry(periodicRetryCount))
+		asynq.Unique(duplicateWindow), asynq.Timeout(periodicTimeout), asynq.MaxRetry(periodicRetryCount))
 	if err != nil {
 		return fmt.Errorf("schedule job %s at %q: %w", job.Name, job.Schedule, err)
 	}

@@ -38,9 +38,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	mux := asynq.NewServeMux()
 	mux.HandleFunc(deliveryTaskType, r.deliverNotification)
 
-	scheduler := asynq.NewSchedulerFromRedisClient(r.Redis, &asynq.SchedulerOpts{
-		Location: civil.IST, Logger: logger, LogLevel: asynq.WarnLevel,
-	})
+	scheduler := r.newScheduler(logger)
 	for _, job := range r.PeriodicJobs {
 		if err := r.registerPeriodic(mux, scheduler, job); err != nil {
 			return err
@@ -67,6 +65,16 @@ func (r *Runner) Run(ctx context.Context) error {
 
 	r.dispatchNotifications(ctx)
 	return nil
+}
+
+// newScheduler opens a connection of its own, because asynq's scheduler logs an error when it stops on a shared one.
+func (r *Runner) newScheduler(logger asynq.Logger) *asynq.Scheduler {
+	shared := r.Redis.Options()
+	connection := asynq.RedisClientOpt{
+		Network: shared.Network, Addr: shared.Addr, DB: shared.DB,
+		Username: shared.Username, Password: shared.Password, TLSConfig: shared.TLSConfig,
+	}
+	return asynq.NewScheduler(connection, &asynq.SchedulerOpts{Location: civil.IST, Logger: logger, LogLevel: asynq.WarnLevel})
 }
 
 // getRetryDelay doubles from one second up to maxRetryDelay.

@@ -31,7 +31,7 @@ export function AnnouncementArticle({ announcement }: { announcement: Announceme
     <>
       <Card variant="lead" gap="lg">
         <Stack gap="sm">
-          {pinned && <Pill label={t('pinned')} tone="warning" icon="pin" />}
+          {pinned && <Pill label={t('pinned')} tone="warning" icon="bookmark" />}
           <Text variant="headline" role="heading" aria-level={2} selectable>
             {title}
           </Text>

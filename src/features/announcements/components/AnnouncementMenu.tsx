@@ -51,7 +51,7 @@ export function AnnouncementMenu({ announcement: { id, title, pinned } }: { anno
             icon: 'create-outline',
             onPress: () => navigation.navigate('AnnouncementForm', { announcementId: id }),
           },
-          { title: t(pinned ? 'detail.unpin' : 'detail.pin'), icon: 'pin-outline', onPress: togglePin },
+          { title: t(pinned ? 'detail.unpin' : 'detail.pin'), icon: 'bookmark-outline', onPress: togglePin },
           {
             title: t('common:actions.delete'),
             icon: 'trash-outline',
