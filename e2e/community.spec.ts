@@ -27,12 +27,17 @@ test('an owner posts, edits and deletes an announcement', async ({ page, createC
 
 test('a new announcement reaches an open inbox, and a tap opens it', async ({ page, createCompany }) => {
   const owner = await createCompany();
-  const isConnected = new Promise((resolve) => page.on('websocket', (socket) => socket.on('framereceived', resolve)));
+  const isConnected = new Promise((resolve) =>
+    page.on('websocket', (socket) => socket.on('framereceived', resolve)),
+  );
   await openApp(page, await owner.addMember(), '/notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await isConnected;
 
-  const { id } = await owner.post<Announcement>('/announcements', { title: 'Diwali bonus', body: 'It is paid on Friday.' });
+  const { id } = await owner.post<Announcement>('/announcements', {
+    title: 'Diwali bonus',
+    body: 'It is paid on Friday.',
+  });
   await page.getByRole('button', { name: /New announcement from Asha Verma/ }).click();
 
   await expect(page.getByText('It is paid on Friday.')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { LiveSocket, LiveSocketListeners } from '@/adapters/liveSocket';
-import type { LiveMessage } from '@/store/api';
+import type { LiveMessage } from '@/features/notifications/live/messages';
 
 /** A socket whose server side is the test. It stays silent until the test sends a message. */
 export class FakeLiveSocket implements LiveSocket {

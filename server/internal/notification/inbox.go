@@ -2,6 +2,7 @@ package notification
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -69,10 +70,15 @@ func (s *Service) DeleteForTarget(ctx context.Context, companyID, targetID uuid.
 	return nil
 }
 
-// SendMessage records a notification with the actor's own text. It returns NOT_FOUND when an employee addresses another member.
+// SendMessage records a notification with the actor's own text.
+// It returns NOT_FOUND for a recipient who is not a current member, and when an employee addresses another member.
 func (s *Service) SendMessage(ctx context.Context, actor access.Actor, input api.NotificationInput) error {
+	var currentIDs []uuid.UUID
+	if err := s.queryMembers(ctx, actor.CompanyID).Where("id IN ?", input.MemberIds).Pluck("id", &currentIDs).Error; err != nil {
+		return err
+	}
 	for _, memberID := range input.MemberIds {
-		if !actor.CanRead(memberID) {
+		if !actor.CanRead(memberID) || !slices.Contains(currentIDs, memberID) {
 			return apperror.NotFound("member")
 		}
 	}

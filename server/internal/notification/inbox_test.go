@@ -166,7 +166,7 @@ func TestEmployeeCannotSendAMessageToAnotherMember(t *testing.T) {
 func TestMessageDoesNotReachAnotherCompany(t *testing.T) {
 	_, owner, employee := newTeam(t)
 
-	sendMessage(owner.Server.MustCreateCompany(), employee)
+	sendMessage(owner.Server.MustCreateCompany(), employee).RequireError(api.ErrorCodeNotFound)
 
 	assert.Empty(t, employee.ListNotifications())
 }

@@ -21,7 +21,10 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
   return (
     <Card gap="sm" onPress={() => navigation.navigate('AnnouncementDetail', { announcementId: id })}>
       <Row align="flex-start">
-        <IconTile icon={pinned ? 'bookmark-outline' : 'megaphone-outline'} tone={pinned ? 'warning' : 'primary'} />
+        <IconTile
+          icon={pinned ? 'bookmark-outline' : 'megaphone-outline'}
+          tone={pinned ? 'warning' : 'primary'}
+        />
         <Stack gap="none" fill>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}

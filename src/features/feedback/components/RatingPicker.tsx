@@ -38,7 +38,7 @@ export function RatingPicker({ label, value, onChange, error }: RatingPickerProp
             key={rating}
             role="radio"
             aria-checked={rating === value}
-            aria-label={`${t('ratingLabel', { rating })}, ${t(`ratings.${rating}`)}`}
+            aria-label={`${t('ratingLabel', { rating })}, ${t(`ratings.stars${rating}`)}`}
             onPress={() => selectRating(rating)}
             style={styles.star}
           >
@@ -52,7 +52,7 @@ export function RatingPicker({ label, value, onChange, error }: RatingPickerProp
         </Text>
       ) : (
         <Text variant={selected ? 'bodyStrong' : 'body'} color={selected ? 'text' : 'textSecondary'}>
-          {selected ? t(`ratings.${selected}`) : t('send.ratingPrompt')}
+          {selected ? t(`ratings.stars${selected}`) : t('send.ratingPrompt')}
         </Text>
       )}
     </Stack>

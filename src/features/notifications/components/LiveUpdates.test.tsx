@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { useGetAnnouncementQuery, type LiveMessage, type Notification } from '@/store/api';
+import { useGetAnnouncementQuery, type Notification } from '@/store/api';
 import { signOut } from '@/store/sessionActions';
 import { useSession } from '@/store/useSession';
 import { createAnnouncement, createInbox, createNotification } from '@/testing/communityFixtures';
@@ -8,6 +8,7 @@ import { FakeLiveSocket } from '@/testing/fakeLiveSocket';
 import { FakeNotifications } from '@/testing/fakeNotifications';
 import { renderComponent } from '@/testing/render';
 
+import type { LiveMessage } from '../live/messages';
 import { LiveUpdates } from './LiveUpdates';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'device-token' }));

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/adapters/useAdapters';
-import { addTagTypes, api, type LiveMessage } from '@/store/api';
+import { addTagTypes, api } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { getAccessToken, refreshSession } from '@/store/sessionActions';
 
 import { showMissedNotifications, showPushedNotification } from '../live/alerts';
 import { startLiveClient } from '../live/liveClient';
+import type { LiveMessage } from '../live/messages';
 import { TAGS_BY_TOPIC } from '../live/topicTags';
 
 /** Refetches what the server reports as changed, and shows the notifications that it pushes. */

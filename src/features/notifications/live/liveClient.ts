@@ -1,5 +1,6 @@
 import type { LiveSocket } from '@/adapters/liveSocket';
-import type { LiveMessage } from '@/store/api';
+
+import type { LiveMessage } from './messages';
 
 /** The server closes with these when the token expired, the session was revoked or the member was deactivated. */
 const REFUSAL_CLOSE_CODES = [4401, 4403];

@@ -1,8 +1,7 @@
-import type { LiveTopic } from '@/store/api';
 import type { CacheTag } from '@/store/cacheTags/cacheTags';
 
 /** The cached data that each live topic makes stale. */
-export const TAGS_BY_TOPIC: Record<LiveTopic, CacheTag[]> = {
+export const TAGS_BY_TOPIC = {
   announcements: ['Announcements'],
   approvals: ['Leave', 'Attendance'],
   attendance: ['Attendance'],
@@ -15,4 +14,6 @@ export const TAGS_BY_TOPIC: Record<LiveTopic, CacheTag[]> = {
   payroll: ['Payroll', 'PayrollSettings', 'Advances'],
   payslips: ['Payroll', 'Advances'],
   schedule: ['Shifts', 'Holidays'],
-};
+} satisfies Record<string, CacheTag[]>;
+
+export type LiveTopic = keyof typeof TAGS_BY_TOPIC;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ReminderSettings } from '@/features/attendance/components/ReminderSettings';
 import { BirthdayVisibility } from '@/features/birthdays/components/BirthdayVisibility';
 import { Button } from '@/shared/components/Button';
 import { combineQueries } from '@/shared/components/queryResult';
@@ -37,6 +38,7 @@ export default function NotificationSettingsScreen() {
   return (
     <Screen narrow title={t('settings.title')} onRefresh={query.refetch}>
       <PermissionNotice {...permissionState} />
+      <ReminderSettings />
       <QueryState query={query} skeleton={<CardSkeleton lineCount={8} />}>
         {({ settings, member }) => (
           <>

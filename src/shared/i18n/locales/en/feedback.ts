@@ -1,5 +1,5 @@
 export default {
-  ratings: { 1: 'Very bad', 2: 'Not good', 3: 'Okay', 4: 'Good', 5: 'Excellent' },
+  ratings: { stars1: 'Very bad', stars2: 'Not good', stars3: 'Okay', stars4: 'Good', stars5: 'Excellent' },
   ratingLabel: '{{rating}} out of 5',
   send: {
     title: 'Send feedback',

@@ -1,5 +1,5 @@
 export default {
-  ratings: { 1: 'बहुत ख़राब', 2: 'ठीक नहीं', 3: 'ठीक-ठाक', 4: 'अच्छा', 5: 'बहुत बढ़िया' },
+  ratings: { stars1: 'बहुत ख़राब', stars2: 'ठीक नहीं', stars3: 'ठीक-ठाक', stars4: 'अच्छा', stars5: 'बहुत बढ़िया' },
   ratingLabel: '5 में से {{rating}}',
   send: {
     title: 'अपनी राय भेजें',
