@@ -6,10 +6,9 @@ const PAGE = { limit: 500 };
 
 /** Loads every kind of request that the current manager can decide. The tab badge and the inbox share its cache. */
 export function usePendingRequests() {
-  return combineQueries({
-    leave: useListLeaveApprovalsQuery(PAGE),
-    correction: useListPendingCorrectionRequestsQuery(PAGE),
-  });
+  const leave = useListLeaveApprovalsQuery(PAGE);
+  const correction = useListPendingCorrectionRequestsQuery(PAGE);
+  return combineQueries({ leave, correction });
 }
 
 export type PendingRequests = NonNullable<ReturnType<typeof usePendingRequests>['currentData']>;

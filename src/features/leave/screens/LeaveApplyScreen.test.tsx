@@ -73,7 +73,7 @@ test('a half day is sent as one date, whatever last date was entered before', as
   enterDate('From', '08/06/2026');
   enterDate('To', '10/06/2026');
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Half day' }));
+  fireEvent(screen.getByLabelText('Half day'), 'valueChange', true);
   pressSend();
 
   await screen.findByText(PREVIOUS_SCREEN_TEXT);

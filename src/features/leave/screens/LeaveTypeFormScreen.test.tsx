@@ -45,7 +45,7 @@ test('adds a paid yearly type by default', async () => {
 test('an unlimited type needs no quota', async () => {
   const { server } = renderForm();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Maternity');
-  fireEvent.press(screen.getByRole('switch', { name: /No limit/ }));
+  fireEvent(screen.getByLabelText('No limit'), 'valueChange', true);
 
   pressSave();
 

@@ -19,7 +19,9 @@ export default function LeaveTypesScreen({ navigation }: ScreenProps<'LeaveTypes
   const { t } = useTranslation('leave');
   const { formatDays } = useFormat();
   const getTypeName = useLeaveTypeName();
-  const query = combineQueries({ types: useListLeaveTypesQuery({}), company: useGetCompanyQuery() });
+  const typesQuery = useListLeaveTypesQuery({});
+  const companyQuery = useGetCompanyQuery();
+  const query = combineQueries({ types: typesQuery, company: companyQuery });
 
   function describePolicy({ unlimited, annualQuota, accrual, carryForwardLimit }: LeaveType): string {
     if (unlimited) return t('balance.noLimit');

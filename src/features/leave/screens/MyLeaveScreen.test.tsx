@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { TestOptions } from '@/testing/createTestStore';
 import { createLeaveBalanceList, createLeaveRequest } from '@/testing/leaveFixtures';
@@ -22,7 +22,7 @@ function renderMyLeave({ stubs, ...options }: TestOptions = {}) {
 async function confirmCancellation() {
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel leave' }));
   await screen.findByText('Cancel this leave?');
-  fireEvent.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Yes, cancel it' })));
 }
 
 test('shows a ring for each type with its pending days', async () => {
