@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/shared/theme/themes';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useTheme } from '@/shared/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -39,6 +40,8 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors, tints } = useTheme();
+  const isNarrow = useIsNarrow();
+  const showsIcon = !loading && !(fill && isNarrow);
   const contentColor = variant === 'filled' ? 'onPrimary' : tone;
   const surfaces = {
     filled: { backgroundColor: colors[tone] },
@@ -64,7 +67,7 @@ export function Button({
       {...props}
     >
       {loading && <Spinner color={contentColor} />}
-      {!loading && icon && <Icon name={icon} size={iconSizes[size]} color={contentColor} />}
+      {showsIcon && icon && <Icon name={icon} size={iconSizes[size]} color={contentColor} />}
       <Text variant={labelVariants[size]} color={contentColor} align="center">
         {label}
       </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/shared/theme/themes';
 import { spacing } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -46,6 +47,7 @@ export function ListRow({
   disabled,
   ...props
 }: ListRowProps) {
+  const isNarrow = useIsNarrow();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -59,13 +61,14 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {isNarrow && Boolean(trailing) && <View style={styles.trailingBelow}>{trailing}</View>}
       </View>
       {Boolean(value) && (
         <Text variant="small" color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
       )}
-      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {!isNarrow && Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
       {showChevron && <Icon name="chevron-forward" size={18} color="outline" />}
     </>
   );
@@ -101,5 +104,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, minWidth: 0 },
   value: { maxWidth: '40%' },
+  trailingBelow: { alignItems: 'flex-start', gap: spacing.xs, marginTop: spacing.xs },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getRoutes } from '@/app/navigation/routeTable';
 import { ALL_ROLES } from '@/shared/navigation/routes';
+import { punchQueued } from '@/store/punchQueueSlice';
 import { renderScreen } from '@/testing/render';
+import { MEMBER_ID } from '@/testing/sessionFixtures';
 
 import { getMenuItems, MENU_GROUP_NAMES } from '../menu';
 import AppearanceScreen from './AppearanceScreen';
@@ -42,6 +44,19 @@ test('signs out at once when no punch is queued', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   await waitFor(() => expect(store.getState().session.isSignedIn).toBe(false));
+});
+
+test.each([
+  ['Stay signed in', true],
+  ['Sign out anyway', false],
+])('with a queued punch, %s leaves isSignedIn %s', async (buttonName, expected) => {
+  const { store } = renderScreen(MoreScreen, { role: 'employee' });
+  const input = { id: 'punch-1', type: 'in', deviceAt: '2026-06-01T04:00:00Z' } as const;
+  act(() => void store.dispatch(punchQueued({ memberId: MEMBER_ID, input })));
+  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+
+  await waitFor(() => expect(store.getState().session.isSignedIn).toBe(expected));
 });
 
 test('Appearance stores the chosen theme', async () => {

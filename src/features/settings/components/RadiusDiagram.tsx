@@ -61,6 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.background,

@@ -16,7 +16,7 @@ export default {
     Holidays: 'त्योहार की छुट्टियाँ',
     TeamCalendar: 'छुट्टी का कैलेंडर',
     Advances: 'एडवांस',
-    FeedbackInbox: 'स्टाफ़ की राय',
+    FeedbackInbox: 'टीम की राय',
     SendFeedback: 'अपनी राय भेजें',
     CompanySettings: 'कंपनी',
     Offices: 'ऑफ़िस',
