@@ -14,7 +14,7 @@ export default {
     MySalary: 'मेरी वेतन पर्चियाँ',
     Announcements: 'सूचनाएँ',
     Holidays: 'त्योहार की छुट्टियाँ',
-    TeamCalendar: 'छुट्टी का कैलेंडर',
+    TeamCalendar: 'टीम का कैलेंडर',
     Advances: 'एडवांस',
     FeedbackInbox: 'टीम की राय',
     SendFeedback: 'अपनी राय भेजें',
