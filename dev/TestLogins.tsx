@@ -8,8 +8,14 @@ import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
 import { useErrorText } from '@/shared/i18n/useErrorText';
 
-import { DEMO_LOGINS } from './demoLogins';
 import { readLatestCode } from './readLatestCode';
+
+/** The mobile numbers that server/dev seeds for the demo company. */
+const DEMO_LOGINS = [
+  { role: 'owner', mobile: '9000000101' },
+  { role: 'hr', mobile: '9000000102' },
+  { role: 'employee', mobile: '9000000103' },
+] as const;
 
 /** One button per role of the demo company. Each goes through the real sign-in calls. */
 export function TestLogins({ serverUrl }: { serverUrl: string }) {

@@ -2,7 +2,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { DEMO_LOGINS } from '../dev/demoLogins';
 import { buildDevServer, loadEnvFile, startDevServer, startExpo } from './commands';
 
 const { values: options } = parseArgs({
@@ -23,8 +22,7 @@ App     http://localhost:${metroPort}
 Server  http://localhost:${serverPort}
 Phone   ${describePhoneAccess(metroPort)}
         (install the build once with "npm run android" or "npm run ios"; Expo Go cannot run this app)
-Logins  ${DEMO_LOGINS.map(({ role, mobile }) => `${role} ${mobile}`).join(', ')}
-        (the sign-in screen has a button for each; codes for other numbers appear in this log)
+Logins  the sign-in screen has a button for each role of the demo company
 `);
 }
 
@@ -40,6 +38,8 @@ async function runDevelopment(): Promise<void> {
   printInstructions(serverPort, metroPort);
   const expo = startExpo([options.lan ? '--lan' : '--localhost', '--port', metroPort], {
     EXPO_PUBLIC_SERVER_PORT: serverPort,
+    // Metro cannot serve a lazy bundle from outside its project root, which is dev/.
+    EXPO_NO_METRO_LAZY: '1',
   });
 
   const children = [server.process, expo];
