@@ -12,13 +12,15 @@ import type { AttendanceLog } from '@/store/api';
 import { useCurrentMember } from '@/store/useSession';
 
 import { CATEGORY_APPEARANCE, NO_TIME } from '../dayAppearance';
-import { DayPill } from './DayPill';
+import { useDayLabel } from '../hooks/useDayLabel';
 
 /** The status of a day with its shift, times and hours. */
 export function DayOverview({ log: { day, workDay } }: { log: AttendanceLog }) {
   const { t } = useTranslation('attendance');
   const { formatDuration } = useFormat();
   const isOwnDay = useCurrentMember().id === day.memberId;
+  const getLabel = useDayLabel();
+  const appearance = CATEGORY_APPEARANCE[day.category];
   const remarks = [
     day.holidayName,
     day.lateMin > 0 && t('log.lateBy', { duration: formatDuration(day.lateMin) }),
@@ -29,25 +31,19 @@ export function DayOverview({ log: { day, workDay } }: { log: AttendanceLog }) {
   return (
     <Card variant="lead" gap="md">
       <Row>
-        {isOwnDay ? <IconTile {...CATEGORY_APPEARANCE[day.category]} /> : <Avatar name={day.memberName} />}
+        {isOwnDay ? <IconTile {...appearance} size={48} /> : <Avatar name={day.memberName} />}
         <Stack gap="none" fill>
-          <Text variant="heading">{isOwnDay ? workDay.shiftName : day.memberName}</Text>
+          {!isOwnDay && <Text variant="bodyStrong">{day.memberName}</Text>}
+          <Text variant="title" color={appearance.tone}>
+            {getLabel(day)}
+          </Text>
+          {remarks.length > 0 && <Text variant="small">{remarks.join(' · ')}</Text>}
           <Text variant="small" color="textSecondary">
-            {t('log.shift', {
-              start: formatTime(workDay.shiftStartsAt),
-              end: formatTime(workDay.shiftEndsAt),
-            })}
+            {workDay.shiftName} · {formatTime(workDay.shiftStartsAt)} – {formatTime(workDay.shiftEndsAt)}
           </Text>
         </Stack>
       </Row>
-      <Row gap="sm" wrap>
-        <DayPill day={day} />
-        {remarks.length > 0 && (
-          <Text variant="small" color="textSecondary">
-            {remarks.join(' · ')}
-          </Text>
-        )}
-      </Row>
+
       <Divider />
       <Row gap="sm" align="flex-start">
         <Figure label={t('inTime')} value={day.inAt ? formatTime(day.inAt) : NO_TIME} />

@@ -4,14 +4,14 @@ import { Pill } from '@/shared/components/Pill';
 import type { AttendanceDay } from '@/store/api';
 
 import { CATEGORY_APPEARANCE } from '../dayAppearance';
+import { useDayLabel, type LabelledDay } from '../hooks/useDayLabel';
 
-export function DayPill({ day }: { day: Pick<AttendanceDay, 'category' | 'halfDayLeave'> }) {
-  const { t } = useTranslation('attendance');
-  const label = day.halfDayLeave ? t('halfDayLeave') : t(`categories.${day.category}`);
-  return <Pill label={label} tone={CATEGORY_APPEARANCE[day.category].tone} />;
+export function DayPill({ day }: { day: LabelledDay }) {
+  const getLabel = useDayLabel();
+  return <Pill label={getLabel(day)} tone={CATEGORY_APPEARANCE[day.category].tone} />;
 }
 
-export function FlaggedPill() {
+function FlaggedPill() {
   const { t } = useTranslation('attendance');
   return <Pill label={t('flagged')} tone="warning" icon="flag" />;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/useAdapters';
-import { ListGroup } from '@/shared/components/ListGroup';
+import { Card } from '@/shared/components/Card';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { Text } from '@/shared/components/Text';
@@ -21,7 +21,7 @@ export function ReminderSettings() {
     <>
       <SectionHeading title={t('reminders.title')} />
       {canSchedule && (
-        <ListGroup>
+        <Card gap="md">
           {(['in', 'out'] as const).map((type) => (
             <SwitchRow
               key={type}
@@ -31,7 +31,7 @@ export function ReminderSettings() {
               onChange={(isEnabled) => dispatch(reminderSwitched({ type, isEnabled }))}
             />
           ))}
-        </ListGroup>
+        </Card>
       )}
       <Text variant="small" color="textSecondary">
         {t(canSchedule ? 'reminders.skippedDays' : 'reminders.phoneOnly')}

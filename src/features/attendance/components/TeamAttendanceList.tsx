@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
+import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { DateSwitcher } from '@/shared/components/DateSwitcher';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -105,6 +106,16 @@ export function TeamAttendanceList({
             />
           ) : (
             <NoMembers />
+          )
+        }
+        listFooter={
+          hasMembers && (
+            <Button
+              variant="text"
+              icon="download-outline"
+              label={t('muster.open')}
+              onPress={() => setIsExporting(true)}
+            />
           )
         }
         floatingAction={

@@ -6,11 +6,13 @@ import { useCurrentMember } from '@/store/useSession';
 
 const MAX_PAGE_SIZE = 500;
 
-function dependsOnMarking(day: AttendanceDay): boolean {
-  return day.category === 'notMarked' || day.correctedBy !== null;
+/** Days that depend on marking come first, then those of members who could have punched, then days off. */
+function getSortRank({ category, correctedBy }: AttendanceDay): number {
+  if (category === 'notMarked' || correctedBy !== null) return 0;
+  return category === 'notYetIn' || category === 'absent' ? 1 : 2;
 }
 
-/** Returns every day of `date` that has no punch and that the caller may mark, those that depend on marking first. */
+/** Returns every day of `date` that has no punch and that the caller may mark. */
 export function useMarkableDays(date: string) {
   const member = useCurrentMember();
   const query = usePagedList(api.endpoints.listTeamAttendance, { date, limit: MAX_PAGE_SIZE });
@@ -23,6 +25,6 @@ export function useMarkableDays(date: string) {
 
   const days = (currentData?.items ?? [])
     .filter((day) => day.punches.length === 0 && (day.memberId !== member.id || member.appRole === 'owner'))
-    .sort((first, second) => Number(dependsOnMarking(second)) - Number(dependsOnMarking(first)));
+    .sort((first, second) => getSortRank(first) - getSortRank(second));
   return { query, days };
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/components/Button';
@@ -24,7 +24,7 @@ export default function MarkTeamScreen({ route, navigation }: ScreenProps<'MarkT
   const getErrorText = useErrorText();
   const [date, setDate] = useState(route.params?.date ?? getToday());
   const [marks, setMarks] = useState<Record<string, Mark | undefined>>({});
-  const [correctAttendance, { isLoading, error, reset }] = useCorrectAttendanceMutation();
+  const [correctAttendance, { isLoading, isSuccess, error, reset }] = useCorrectAttendanceMutation();
   const { query, days } = useMarkableDays(date);
 
   const items = days.flatMap(({ memberId }) => {
@@ -33,9 +33,14 @@ export default function MarkTeamScreen({ route, navigation }: ScreenProps<'MarkT
   });
   const unmarkedDays = days.filter((day) => day.category === 'notMarked' && !marks[day.memberId]);
 
-  usePreventRemove(items.length > 0 && !isLoading, ({ data }) => {
+  usePreventRemove(items.length > 0 && !isSuccess, ({ data }) => {
     void confirmDiscard(tCommon).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
+
+  // In an effect, so that the prompt above is already off.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
 
   async function changeDate(nextDate: string) {
     if (items.length > 0 && !(await confirmDiscard(tCommon))) return;
@@ -53,9 +58,7 @@ export default function MarkTeamScreen({ route, navigation }: ScreenProps<'MarkT
 
   async function saveMarks() {
     const result = await correctAttendance({ correctionBatch: { items } });
-    if (result.error) return;
-    showToast(t('marking.saved', { count: items.length }));
-    setMarks({});
+    if (!result.error) showToast(t('marking.saved', { count: items.length }));
   }
 
   const footer = (

@@ -130,7 +130,6 @@ export default {
     },
   },
   log: {
-    shift: 'Shift {{start}} – {{end}}',
     lateBy: '{{duration}} after the shift began',
     otherHalfAbsent: 'Absent for the other half',
     notMarked: 'Not counted as absent',
@@ -208,6 +207,7 @@ export default {
     },
   },
   muster: {
+    open: 'Download the muster roll',
     title: 'Muster roll',
     description: 'An Excel file of everyone’s month, with totals and in and out times.',
     saved: 'Muster roll saved',

@@ -126,7 +126,6 @@ export default {
     },
   },
   log: {
-    shift: 'शिफ़्ट {{start}} – {{end}}',
     lateBy: 'शिफ़्ट शुरू होने के {{duration}} बाद',
     otherHalfAbsent: 'बाकी आधे दिन गैरहाज़िर',
     notMarked: 'गैरहाज़िरी नहीं गिनी जाएगी',
@@ -204,6 +203,7 @@ export default {
     },
   },
   muster: {
+    open: 'हाज़िरी रजिस्टर डाउनलोड करें',
     title: 'हाज़िरी रजिस्टर',
     description: 'सबके पूरे महीने की Excel फ़ाइल, कुल दिन और आने-जाने के समय के साथ।',
     saved: 'हाज़िरी रजिस्टर सेव हो गया',
