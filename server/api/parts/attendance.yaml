@@ -23,16 +23,6 @@ paths:
       responses:
         '201': { description: The stored punch., content: { application/json: { schema: { $ref: '#/components/schemas/Punch' } } } }
         default: { $ref: '#/components/responses/Problem' }
-  /punches/status:
-    get:
-      operationId: getPunchStatus
-      tags: [Attendance]
-      summary: Get the caller's current work day and punch state.
-      x-roles: [employee, hr, owner]
-      x-allow-expired-plan: true
-      responses:
-        '200': { description: The status., content: { application/json: { schema: { $ref: '#/components/schemas/OptionalPunchStatus' } } } }
-        default: { $ref: '#/components/responses/Problem' }
   /attendance:
     get:
       operationId: listAttendance
@@ -319,11 +309,6 @@ schemas:
       allowUnlocatedPunch: { type: boolean }
       missedDay: { $ref: '#/components/schemas/MissedDay' }
       asOf: { type: string, format: date-time, description: The server's time. }
-  OptionalPunchStatus:
-    description: Empty for a member whose days HR marks, and outside employment.
-    type: object
-    properties:
-      punchStatus: { $ref: '#/components/schemas/PunchStatus' }
   MissedDay:
     description: The last working day, if it was absent or had no punch-out and nobody has acted on it.
     type: object

@@ -11,7 +11,7 @@ import (
 )
 
 func getPunchStatus(client *apitest.Client) *api.PunchStatus {
-	return apitest.Decode[api.OptionalPunchStatus](client.Get("/punches/status")).PunchStatus
+	return apitest.Decode[api.Dashboard](client.Get("/dashboard")).PunchStatus
 }
 
 func TestPunchStateFollowsTheWorkDaysLastPunch(t *testing.T) {

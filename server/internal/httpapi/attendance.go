@@ -7,11 +7,6 @@ func (h *Handlers) CreatePunch(ctx context.Context, request CreatePunchRequestOb
 	return CreatePunch201JSONResponse(punch), err
 }
 
-func (h *Handlers) GetPunchStatus(ctx context.Context, _ GetPunchStatusRequestObject) (GetPunchStatusResponseObject, error) {
-	status, err := h.Attendance.GetPunchStatus(ctx, getActor(ctx))
-	return GetPunchStatus200JSONResponse{PunchStatus: status}, err
-}
-
 func (h *Handlers) ListAttendance(ctx context.Context, request ListAttendanceRequestObject) (ListAttendanceResponseObject, error) {
 	list, err := h.Attendance.ListMonth(ctx, getActor(ctx), request.Params)
 	return ListAttendance200JSONResponse(list), err
