@@ -39,7 +39,8 @@ export const createCacheMiddleware =
 export function restoreHome(dispatch: AppDispatch, storage: KeyValueStorage): void {
   const json = storage.getItem(STORAGE_KEY);
   if (!json) return;
-  const endpointName = HOME_ENDPOINT as 'getCompany';
-  dispatch(api.util.upsertQueryEntries([{ endpointName, arg: undefined, value: JSON.parse(json) }]));
-  dispatch(api.util.prefetch(endpointName, undefined, { force: true }));
+  dispatch(
+    api.util.upsertQueryEntries([{ endpointName: HOME_ENDPOINT, arg: undefined, value: JSON.parse(json) }]),
+  );
+  dispatch(api.util.prefetch(HOME_ENDPOINT, undefined, { force: true }));
 }

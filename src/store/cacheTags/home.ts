@@ -1,3 +1,19 @@
 import type { CacheTags } from './cacheTags';
 
-export const homeCacheTags: CacheTags = {};
+export const homeCacheTags: CacheTags = {
+  getDashboard: [
+    'Announcements',
+    'Attendance',
+    'Birthdays',
+    'Company',
+    'Holidays',
+    'Leave',
+    'LeaveTypes',
+    'Members',
+    'Notifications',
+    'Offices',
+    'Payroll',
+    'PayrollSettings',
+    'Shifts',
+  ],
+};

@@ -1,7 +1,7 @@
-import { usePendingRequests } from './usePendingRequests';
+import { useGetDashboardQuery } from '@/store/api';
 
-/** The number on the Approvals tab. Only mounted for the owner and HR. */
+/** The number on the Approvals tab. It comes with Home's data, so the badge costs no request. */
 export function useApprovalCount(): number {
-  const { currentData } = usePendingRequests();
-  return currentData ? Object.values(currentData).reduce((count, { items }) => count + items.length, 0) : 0;
+  const { currentData } = useGetDashboardQuery();
+  return Object.values(currentData?.team?.pending ?? {}).reduce((total, count) => total + count, 0);
 }

@@ -4,7 +4,7 @@ import { useListLeaveApprovalsQuery, useListPendingCorrectionRequestsQuery } fro
 /** The oldest requests of each kind. Any beyond the limit arrive as these are decided. */
 const PAGE = { limit: 500 };
 
-/** Loads every kind of request that the current manager can decide. The tab badge and the inbox share its cache. */
+/** Loads every kind of request that the current manager can decide. */
 export function usePendingRequests() {
   const leave = useListLeaveApprovalsQuery(PAGE);
   const correction = useListPendingCorrectionRequestsQuery(PAGE);

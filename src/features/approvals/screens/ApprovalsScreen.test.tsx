@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createDashboard, createTeamSummary } from '@/testing/dashboardFixtures';
 import { createLeaveApproval, createLeaveRequest } from '@/testing/leaveFixtures';
 import { renderAppHook, renderScreen } from '@/testing/render';
 import { createPage, createProblem, type Stubs } from '@/testing/stubServer';
@@ -107,8 +108,9 @@ test('the tab badge counts every kind', async () => {
   const { result } = renderAppHook(useApprovalCount, {
     role: 'hr',
     stubs: {
-      'GET /leave/approvals': createPage([createLeaveApproval()]),
-      'GET /correction-requests': createPage([CORRECTION]),
+      'GET /dashboard': createDashboard({
+        team: createTeamSummary({ pending: { leave: 1, corrections: 1 } }),
+      }),
     },
   });
 

@@ -1,8 +1,47 @@
-import { HeaderBlock } from '@/shared/components/HeaderBlock';
+import { PunchCard } from '@/features/attendance/components/PunchCard';
+import { BirthdayCards } from '@/features/birthdays/components/BirthdayCards';
+import { QueryState } from '@/shared/components/QueryState';
 import { Screen } from '@/shared/components/Screen';
-import { useCurrentMember } from '@/store/useSession';
+import { CardSkeleton, ListSkeleton } from '@/shared/components/Skeleton';
+import { type Dashboard, useGetDashboardQuery } from '@/store/api';
+
+import { HomeHeader } from '../components/HomeHeader';
+import { LatestAnnouncements } from '../components/LatestAnnouncements';
+import { ManualAttendanceCard } from '../components/ManualAttendanceCard';
+import { QuickActions } from '../components/QuickActions';
+import { TeamOverview } from '../components/TeamOverview';
 
 export default function HomeScreen() {
-  const { name, companyName } = useCurrentMember();
-  return <Screen header={<HeaderBlock title={name} subtitle={companyName} />}>{null}</Screen>;
+  const query = useGetDashboardQuery();
+
+  return (
+    <Screen header={<HomeHeader dashboard={query.currentData} />} onRefresh={query.refetch}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <CardSkeleton lineCount={5} />
+            <ListSkeleton rowCount={3} />
+          </>
+        }
+      >
+        {(dashboard) => <HomeContent dashboard={dashboard} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function HomeContent({ dashboard }: { dashboard: Dashboard }) {
+  const { punchStatus, team } = dashboard;
+
+  return (
+    <>
+      <PunchCard status={punchStatus} />
+      {!punchStatus && !team && <ManualAttendanceCard />}
+      {team && <TeamOverview team={team} date={dashboard.date} />}
+      <QuickActions />
+      <BirthdayCards birthdays={dashboard.birthdays} />
+      <LatestAnnouncements announcements={dashboard.announcements} />
+    </>
+  );
 }

@@ -1,1 +1,52 @@
-export default {};
+export default {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  myProfile: 'My profile',
+  announcements: 'Announcements',
+  noPunch: { title: 'No need to punch today', message: 'See your attendance for the month' },
+  quickActions: {
+    LeaveApply: 'Apply for leave',
+    MySalary: 'Salary slips',
+    SendFeedback: 'Send feedback',
+    EmployeeForm: 'Add employee',
+    MarkTeam: 'Mark the team',
+    AnnouncementForm: 'Announce',
+  },
+  today: {
+    title: 'Today',
+    headcount_one: '{{count}} employee',
+    headcount_other: '{{count}} employees',
+    arrived: 'came in',
+    chart: '{{arrivedCount}} of {{total}} came in today',
+    empty: 'Add your staff, and their attendance will appear here as they punch in.',
+  },
+  waiting: {
+    title: 'Waiting for you',
+    leave_one: '{{count}} leave request',
+    leave_other: '{{count}} leave requests',
+    corrections_one: '{{count}} attendance correction',
+    corrections_other: '{{count}} attendance corrections',
+    flagged_one: '{{count}} flagged punch today',
+    flagged_other: '{{count}} flagged punches today',
+    none: 'No requests to decide',
+  },
+  payroll: {
+    title: '{{month}} payroll',
+    payday: 'Payroll day {{date}}',
+    draftReady: 'The draft is ready to check',
+    due: 'Due',
+  },
+  setup: {
+    title: 'Set up your company',
+    progress: '{{doneCount}} of {{total}} done',
+    done: '{{title}}: done',
+    skip: 'Skip',
+    skipStep: 'Skip: {{title}}',
+    steps: {
+      workingHours: { title: 'Working hours', hint: 'Your timings and closed day' },
+      staff: { title: 'Add your staff', hint: 'One by one, or from Excel' },
+      leave: { title: 'Leave allowance', hint: 'Days of casual and sick leave' },
+      holidays: { title: 'Add holidays', hint: 'Festivals and national holidays' },
+      payrollRules: { title: 'Your payroll rules', hint: 'PF, ESI and professional tax' },
+    },
+  },
+};

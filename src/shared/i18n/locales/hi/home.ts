@@ -1,1 +1,52 @@
-export default {};
+export default {
+  greetings: { morning: 'सुप्रभात', afternoon: 'नमस्ते', evening: 'नमस्ते' },
+  myProfile: 'मेरी प्रोफ़ाइल',
+  announcements: 'घोषणाएँ',
+  noPunch: { title: 'आज पंच करने की ज़रूरत नहीं', message: 'इस महीने की अपनी हाज़िरी देखें' },
+  quickActions: {
+    LeaveApply: 'छुट्टी माँगें',
+    MySalary: 'वेतन पर्ची',
+    SendFeedback: 'राय भेजें',
+    EmployeeForm: 'कर्मचारी जोड़ें',
+    MarkTeam: 'हाज़िरी लगाएँ',
+    AnnouncementForm: 'घोषणा करें',
+  },
+  today: {
+    title: 'आज',
+    headcount_one: '{{count}} कर्मचारी',
+    headcount_other: '{{count}} कर्मचारी',
+    arrived: 'आए',
+    chart: 'आज {{total}} में से {{arrivedCount}} आए',
+    empty: 'अपने कर्मचारी जोड़ें। उनके पंच करते ही हाज़िरी यहाँ दिखेगी।',
+  },
+  waiting: {
+    title: 'आपके लिए बाकी काम',
+    leave_one: 'छुट्टी की {{count}} अर्ज़ी',
+    leave_other: 'छुट्टी की {{count}} अर्ज़ियाँ',
+    corrections_one: 'हाज़िरी सुधार की {{count}} अर्ज़ी',
+    corrections_other: 'हाज़िरी सुधार की {{count}} अर्ज़ियाँ',
+    flagged_one: 'आज का {{count}} पंच जाँचना है',
+    flagged_other: 'आज के {{count}} पंच जाँचने हैं',
+    none: 'कोई अर्ज़ी बाकी नहीं',
+  },
+  payroll: {
+    title: '{{month}} का वेतन',
+    payday: 'वेतन का दिन {{date}}',
+    draftReady: 'ड्राफ़्ट जाँचने के लिए तैयार है',
+    due: 'बाकी',
+  },
+  setup: {
+    title: 'कंपनी सेट करें',
+    progress: '{{total}} में से {{doneCount}} पूरे',
+    done: '{{title}}: हो गया',
+    skip: 'छोड़ें',
+    skipStep: 'छोड़ें: {{title}}',
+    steps: {
+      workingHours: { title: 'काम का समय', hint: 'आपका समय और बंद का दिन' },
+      staff: { title: 'अपने कर्मचारी जोड़ें', hint: 'एक-एक करके या Excel से' },
+      leave: { title: 'साल की छुट्टियाँ', hint: 'कैज़ुअल और बीमारी की छुट्टी के दिन' },
+      holidays: { title: 'अवकाश जोड़ें', hint: 'त्योहार और राष्ट्रीय अवकाश' },
+      payrollRules: { title: 'आपके वेतन के नियम', hint: 'PF, ESI और प्रोफ़ेशनल टैक्स' },
+    },
+  },
+};
