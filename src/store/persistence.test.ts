@@ -1,16 +1,9 @@
 import { createTestStore } from '@/testing/createTestStore';
 import { MEMBER_ID } from '@/testing/sessionFixtures';
 
-import { api as contractApi } from './api';
+import { api } from './api';
 import { signOut } from './sessionActions';
 import { appearanceChanged, languageChanged } from './settingsSlice';
-
-const api = contractApi.injectEndpoints({
-  overrideExisting: true,
-  endpoints: (build) => ({
-    getDashboard: build.query<object, void>({ query: () => ({ url: '/dashboard' }) }),
-  }),
-});
 
 async function createUsedDevice() {
   const { store, adapters } = createTestStore({
