@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
 import { Card } from '@/shared/components/Card';
-import { Divider } from '@/shared/components/Divider';
 import { Pill } from '@/shared/components/Pill';
 import { Row, Stack } from '@/shared/components/Stack';
 import type { TableColumn } from '@/shared/components/Table';
@@ -30,7 +28,7 @@ function SlipName({ slip, detail }: { slip: Payslip; detail: string }) {
       <Avatar name={slip.memberName} />
       <Stack gap="none" fill>
         <Text variant="bodyStrong">{slip.memberName}</Text>
-        <Row wrap gap="sm">
+        <Row wrap gap="xs">
           {detail !== '' && (
             <Text variant="small" color="textSecondary">
               {detail}
@@ -40,17 +38,6 @@ function SlipName({ slip, detail }: { slip: Payslip; detail: string }) {
         </Row>
       </Stack>
     </Row>
-  );
-}
-
-function Figure({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Stack gap="none">
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      {children}
-    </Stack>
   );
 }
 
@@ -65,28 +52,26 @@ function NetText({ slip }: { slip: Payslip }) {
 /** One member's row of a run, on a phone. */
 export function SlipRow({ slip, onPress }: { slip: Payslip; onPress: () => void }) {
   const { t } = useTranslation('payroll');
+  const figures = [
+    `${t('amounts.gross')} ${formatMoney(slip.gross)}`,
+    slip.arrears > 0 && `${t('amounts.additions')} ${formatMoney(slip.arrears)}`,
+    slip.deductions > 0 && `${t('amounts.deductions')} ${formatMoney(slip.deductions)}`,
+  ];
+
   return (
     <Card gap="sm" onPress={onPress}>
-      <SlipName
-        slip={slip}
-        detail={t('run.dayCount', { payable: slip.payableDays, employed: slip.employedDays })}
-      />
-      <Divider />
-      <Row wrap justify="space-between">
-        <Figure label={t('amounts.gross')}>
-          <Text>
-            {[formatMoney(slip.gross), slip.arrears > 0 && formatMoney(slip.arrears)]
-              .filter(Boolean)
-              .join(' + ')}
-          </Text>
-        </Figure>
-        <Figure label={t('amounts.deductions')}>
-          <Text>{formatMoney(slip.deductions)}</Text>
-        </Figure>
-        <Figure label={t('amounts.net')}>
+      <Row>
+        <Stack fill><SlipName slip={slip} detail={t('run.dayCount', { payable: slip.payableDays, employed: slip.employedDays })} /></Stack>
+        <Stack gap="none" align="flex-end">
           <NetText slip={slip} />
-        </Figure>
+          <Text variant="caption" color="textSecondary">
+            {t('amounts.net')}
+          </Text>
+        </Stack>
       </Row>
+      <Text variant="small" color="textSecondary">
+        {figures.filter(Boolean).join(' · ')}
+      </Text>
     </Card>
   );
 }
