@@ -583,6 +583,7 @@ schemas:
       payslipId: { type: string, format: uuid }
       date: { type: string, format: date, description: 'The day concerned, or the first of several.' }
       count: { type: integer, description: 'Days, requests, or for `shortDay` the minutes worked.' }
+      panMissing: { type: boolean, description: 'For `tdsEstimate`, the member has no PAN, which can raise the tax.' }
       swapDate: { type: string, format: date, description: 'For `offDayWork`, an absence in the same week.' }
       amount: { type: integer, format: int64, description: 'The net, the signed difference, the pay for a day, the TDS estimate or the deductions.' }
       previousAmount: { type: integer, format: int64, description: 'Last month''s net, or the TDS now deducted.' }

@@ -127,9 +127,10 @@ func (r rowReview) inspectTDS() {
 	if r.Member.OldTaxRegime || r.pay.IsTDSOverridden {
 		return
 	}
-	estimate := EstimateTDS(&r.Input, r.pay.Gross+r.pay.Arrears, r.taxHistory, r.Member.PAN != "")
+	hasPAN := r.Member.PAN != ""
+	estimate := EstimateTDS(&r.Input, r.pay.Gross+r.pay.Arrears, r.taxHistory, hasPAN)
 	if estimate > 0 && max(estimate-r.pay.TDS, r.pay.TDS-estimate) > tdsTolerance {
-		r.add(api.ReviewKindTdsEstimate, api.ReviewItem{Amount: &estimate, PreviousAmount: new(r.pay.TDS)})
+		r.add(api.ReviewKindTdsEstimate, api.ReviewItem{Amount: &estimate, PreviousAmount: new(r.pay.TDS), PanMissing: new(!hasPAN)})
 	}
 }
 

@@ -8,12 +8,14 @@ import { Text } from '@/shared/components/Text';
 import { addMonths } from '@/shared/format/date';
 import { formatMoney, formatMoneyChange } from '@/shared/format/money';
 import { useFormat } from '@/shared/format/useFormat';
+import { useIsWide } from '@/shared/theme/useIsWide';
 import type { PayrollRun } from '@/store/api';
 
 /** The run's total net pay, with the change from the month before. */
 export function RunHeader({ run, right }: { run: PayrollRun; right: ReactNode }) {
   const { t } = useTranslation('payroll');
   const { formatMonth, formatMonthName } = useFormat();
+  const isWide = useIsWide();
   const { totals, previousNet } = run;
 
   function describeChange(change: number): string {
@@ -44,7 +46,10 @@ export function RunHeader({ run, right }: { run: PayrollRun; right: ReactNode })
       </Stack>
       <HeaderStrip
         items={[
-          { label: t('amounts.earned'), value: formatMoney(totals.gross + totals.arrears) },
+          // Three amounts in crores do not fit across a phone.
+          ...(isWide
+            ? [{ label: t('amounts.earned'), value: formatMoney(totals.gross + totals.arrears) }]
+            : []),
           { label: t('amounts.deductions'), value: formatMoney(totals.deductions) },
           { label: t('amounts.companyCost'), value: formatMoney(totals.companyCost) },
         ]}

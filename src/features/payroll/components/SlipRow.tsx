@@ -61,7 +61,12 @@ export function SlipRow({ slip, onPress }: { slip: Payslip; onPress: () => void 
   return (
     <Card gap="sm" onPress={onPress}>
       <Row>
-        <Stack fill><SlipName slip={slip} detail={t('run.dayCount', { payable: slip.payableDays, employed: slip.employedDays })} /></Stack>
+        <Stack fill>
+          <SlipName
+            slip={slip}
+            detail={t('run.dayCount', { payable: slip.payableDays, employed: slip.employedDays })}
+          />
+        </Stack>
         <Stack gap="none" align="flex-end">
           <NetText slip={slip} />
           <Text variant="caption" color="textSecondary">

@@ -92,8 +92,11 @@ export function useReviewItem(kind: ListedReviewKind, item: ReviewItem) {
         };
       case 'tdsEstimate':
         return {
-          detail: t('review.details.tds', { previous, amount }),
-          open: () => navigation.navigate('OpeningFigures'),
+          detail: t(item.panMissing ? 'review.details.tdsWithoutPan' : 'review.details.tds', {
+            previous,
+            amount,
+          }),
+          open: () => (item.panMissing ? openForm('bank') : navigation.navigate('OpeningFigures')),
           fixes: [{ action: 'updateTds', label: t('review.fixes.updateTds', { amount }) }],
         };
       case 'previousMonthDifference':

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Divider } from '@/shared/components/Divider';
 import { Notice } from '@/shared/components/Notice';
 import { QueryState } from '@/shared/components/QueryState';
 import { CardSkeleton } from '@/shared/components/Skeleton';
@@ -35,11 +35,14 @@ export default function PayrollRulesScreen() {
   );
 }
 
+const QUESTION_NAMES = ['pfRegistered', 'esiRegistered', 'professionalTaxEnabled'] as const;
+
 function RulesForm({ rules }: { rules: PayrollRules }) {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation(['payroll', 'common']);
   const navigation = useNavigation();
   const [saveSettings] = useSavePayrollSettingsMutation();
-  const { answered, settings, stateLeviesProfessionalTax } = rules;
+  const [step, setStep] = useState<'questions' | 'ruleSet'>('questions');
+  const { answered, settings, firstOpenMonth, stateLeviesProfessionalTax } = rules;
   const answer = z.custom<boolean | null>().pipe(z.boolean(t('rules.chooseAnswer')));
   const getAnswer = (savedValue: boolean) => (answered ? savedValue : null);
 
@@ -58,81 +61,75 @@ function RulesForm({ rules }: { rules: PayrollRules }) {
     },
     onSubmit: async (values) => {
       const effectiveMonth = answered
-        ? getLaterMonth(rules.firstOpenMonth, settings.effectiveMonth)
-        : rules.firstOpenMonth;
+        ? getLaterMonth(firstOpenMonth, settings.effectiveMonth)
+        : firstOpenMonth;
       await saveSettings({ payrollSettingsInput: { ...values, effectiveMonth } }).unwrap();
       showToast(t('rules.saved'));
       navigation.goBack();
     },
   });
   const { control } = form;
-  const [pfRegistered, esiRegistered, deductsTax] = useWatch({
-    control,
-    name: ['pfRegistered', 'esiRegistered', 'professionalTaxEnabled'],
-  });
+  const [pfRegistered, esiRegistered, deductsTax] = useWatch({ control, name: QUESTION_NAMES });
   const dependsOnRuleSet = pfRegistered !== null && esiRegistered !== null && (pfRegistered || esiRegistered);
   const comparison = useCompareRuleSetsQuery(dependsOnRuleSet ? { pfRegistered, esiRegistered } : skipToken);
-  const ruleSetOptions = useRuleSetOptions(rules.defaultPfWageCaps, comparison.currentData);
+  const totals = comparison.currentData;
+  const ruleSetOptions = useRuleSetOptions(rules.defaultPfWageCaps, totals);
+  // Without salaries to compare, the totals may yet differ, so the owner still chooses.
+  const mayDiffer = dependsOnRuleSet && (!totals || totals.differs || totals.memberCount === 0);
+  const hasNextStep = step === 'questions' && mayDiffer;
   const answers = [
     { value: true, label: t('rules.yes') },
     { value: false, label: t('rules.no') },
   ];
 
+  async function openRuleSetStep() {
+    if (await form.validateStep(QUESTION_NAMES)) setStep('ruleSet');
+  }
+
+  const renderQuestion = (name: (typeof QUESTION_NAMES)[number], topic: 'pf' | 'esi' | 'tax') => (
+    <FormSection>
+      <ChoiceField
+        control={control}
+        name={name}
+        label={t(`rules.${topic}Question`)}
+        hint={t(`rules.${topic}Hint`)}
+        options={answers}
+      />
+    </FormSection>
+  );
+
   return (
     <FormScreen
       form={form}
       title={t('rules.title')}
-      submitLabel={t('rules.save')}
-      submitDisabled={dependsOnRuleSet && !comparison.currentData}
+      stepKey={step}
+      onStepBack={step === 'ruleSet' ? () => setStep('questions') : undefined}
+      submitLabel={t(hasNextStep ? 'common:actions.next' : 'rules.save')}
+      submitDisabled={step === 'ruleSet' && !totals}
+      onSubmitPress={hasNextStep ? openRuleSetStep : form.submit}
     >
-      <Text color="textSecondary">{t('rules.intro')}</Text>
-      <FormSection>
-        <ChoiceField
-          control={control}
-          name="pfRegistered"
-          label={t('rules.pfQuestion')}
-          hint={t('rules.pfHint')}
-          options={answers}
-        />
-        <Divider />
-        <ChoiceField
-          control={control}
-          name="esiRegistered"
-          label={t('rules.esiQuestion')}
-          hint={t('rules.esiHint')}
-          options={answers}
-        />
-        {stateLeviesProfessionalTax && (
-          <>
-            <Divider />
-            <ChoiceField
-              control={control}
-              name="professionalTaxEnabled"
-              label={t('rules.taxQuestion')}
-              hint={t('rules.taxHint')}
-              options={answers}
-            />
-          </>
-        )}
-        {deductsTax && settings.professionalTax.slabs.length === 0 && (
-          <Notice tone="warning" message={t('rules.slabsNeeded')} />
-        )}
-      </FormSection>
-      {dependsOnRuleSet && (
+      {step === 'questions' ? (
+        <>
+          <Text color="textSecondary">{t('rules.intro')}</Text>
+          {renderQuestion('pfRegistered', 'pf')}
+          {renderQuestion('esiRegistered', 'esi')}
+          {stateLeviesProfessionalTax && renderQuestion('professionalTaxEnabled', 'tax')}
+          {deductsTax && settings.professionalTax.slabs.length === 0 && (
+            <Notice tone="warning" message={t('rules.slabsNeeded')} />
+          )}
+        </>
+      ) : (
         <QueryState query={comparison} skeleton={<CardSkeleton />}>
-          {({ differs, memberCount }) =>
-            // Without salaries to compare, the totals may yet differ, so the owner still chooses.
-            (differs || memberCount === 0) && (
-              <FormSection>
-                <ChoiceField
-                  control={control}
-                  name="ruleSet"
-                  label={t('rules.ruleSetQuestion')}
-                  options={ruleSetOptions}
-                />
-              </FormSection>
-            )
-          }
+          {() => (
+            <FormSection>
+              <ChoiceField
+                control={control}
+                name="ruleSet"
+                label={t('rules.ruleSetQuestion')}
+                options={ruleSetOptions}
+              />
+            </FormSection>
+          )}
         </QueryState>
       )}
     </FormScreen>

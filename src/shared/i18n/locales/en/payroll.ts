@@ -156,7 +156,7 @@ export default {
       },
       tdsEstimate: {
         title: 'TDS needs updating',
-        hint: 'The year’s expected tax has changed',
+        hint: 'It does not match the year’s estimated tax',
       },
       deductionsAboveHalf: {
         title: 'Deductions above half of gross',
@@ -202,6 +202,7 @@ export default {
       worked: '{{duration}} on {{date}}',
       change: 'From {{previous}} to {{amount}}',
       tds: '{{previous}} now, {{amount}} estimated',
+      tdsWithoutPan: '{{previous}} now, {{amount}} estimated. Without a PAN the tax is at least 20%.',
     },
     fixes: {
       payNoDays: 'Pay 0 days',

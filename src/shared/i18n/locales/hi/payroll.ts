@@ -155,7 +155,7 @@ export default {
       },
       tdsEstimate: {
         title: 'TDS बदलना चाहिए',
-        hint: 'साल का अनुमानित टैक्स बदल गया है',
+        hint: 'यह साल के अनुमानित टैक्स से मेल नहीं खाता',
       },
       deductionsAboveHalf: {
         title: 'कटौती आधे वेतन से ज़्यादा',
@@ -201,6 +201,7 @@ export default {
       worked: '{{date}} को {{duration}}',
       change: '{{previous}} से {{amount}}',
       tds: 'अभी {{previous}}, अनुमान {{amount}}',
+      tdsWithoutPan: 'अभी {{previous}}, अनुमान {{amount}}। PAN के बिना कम से कम 20% टैक्स कटता है।',
     },
     fixes: {
       payNoDays: '0 दिन का वेतन दें',
