@@ -42,8 +42,8 @@ export function SplitBar({ label, segments }: { label: string; segments: readonl
     <View accessible role="img" aria-label={label} style={[styles.track, styles.split]}>
       {segments
         .filter((segment) => segment.value > 0)
-        .map((segment, index) => (
-          <View key={index} style={{ flexGrow: segment.value, backgroundColor: accents[segment.tone] }} />
+        .map(({ value, tone }, index) => (
+          <View key={index} style={{ flexGrow: value, backgroundColor: accents[tone] }} />
         ))}
     </View>
   );

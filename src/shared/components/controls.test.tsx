@@ -4,9 +4,10 @@ import { renderComponent } from '@/testing/render';
 
 import { Button } from './Button';
 import { DateSwitcher } from './DateSwitcher';
+import { Donut } from './Donut';
 import { FilterChips } from './FilterChips';
 import { MonthSwitcher } from './MonthSwitcher';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar, SplitBar } from './ProgressBar';
 import { SegmentedControl } from './SegmentedControl';
 import { TabStrip } from './TabStrip';
 
@@ -66,4 +67,17 @@ test.each([
   renderComponent(<ProgressBar label="Worked" progress={progress} />);
 
   expect(screen.getByLabelText('Worked')).toHaveAccessibilityValue({ now });
+});
+
+test.each([
+  ['SplitBar', SplitBar],
+  ['Donut', Donut],
+])('%s is described by its label', (_name, Chart) => {
+  const segments = [
+    { value: 3, tone: 'success' },
+    { value: 0, tone: 'danger' },
+  ] as const;
+  renderComponent(<Chart label="3 present" segments={segments} />);
+
+  expect(screen.getByRole('img', { name: '3 present' })).toBeOnTheScreen();
 });
