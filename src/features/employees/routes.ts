@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { MANAGER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -11,4 +11,12 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const employeesRoutes: RouteDefinitions = {};
+export const employeesRoutes: RouteDefinitions = {
+  Employees: { path: 'employees', roles: MANAGER_ROLES, load: () => import('./screens/EmployeesScreen') },
+  EmployeeForm: {
+    path: 'employees/edit',
+    roles: MANAGER_ROLES,
+    presentation: 'modal',
+    load: () => import('./screens/EmployeeFormScreen'),
+  },
+};

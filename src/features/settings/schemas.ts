@@ -17,7 +17,9 @@ type Translate = TFunction<'settings'>;
 
 export const RADIUS_M = { min: 50, max: 500, default: 100 };
 
-function createIdentifierSchema(pattern: RegExp, message: string) {
+export const PAN_PATTERN = /^[A-Z]{5}\d{4}[A-Z]$/;
+
+export function createIdentifierSchema(pattern: RegExp, message: string) {
   return z
     .string()
     .overwrite(normalizeIdentifier)
@@ -32,7 +34,7 @@ export function createCompanySchema(t: Translate) {
     payrollDay: requiredNumber(
       z.int().min(1, t('company.payrollDayRange')).max(28, t('company.payrollDayRange')),
     ),
-    pan: createIdentifierSchema(/^[A-Z]{5}\d{4}[A-Z]$/, t('company.invalidPan')),
+    pan: createIdentifierSchema(PAN_PATTERN, t('company.invalidPan')),
     tan: createIdentifierSchema(/^[A-Z]{4}\d{5}[A-Z]$/, t('company.invalidTan')),
   });
 }
