@@ -1,7 +1,15 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
 import type { Announcement, BirthdayList, FeedbackList } from '@/store/api.generated';
 
+import { OFFICE_COORDINATES } from './support/apiClient';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
+
+function waitForLiveConnection(page: Page): Promise<unknown> {
+  return new Promise((resolve) => page.on('websocket', (socket) => socket.on('framereceived', resolve)));
+}
 
 test('an owner posts, edits and deletes an announcement', async ({ page, createCompany }) => {
   await openApp(page, await createCompany(), '/announcements');
@@ -27,9 +35,7 @@ test('an owner posts, edits and deletes an announcement', async ({ page, createC
 
 test('a new announcement reaches an open inbox, and a tap opens it', async ({ page, createCompany }) => {
   const owner = await createCompany();
-  const isConnected = new Promise((resolve) =>
-    page.on('websocket', (socket) => socket.on('framereceived', resolve)),
-  );
+  const isConnected = waitForLiveConnection(page);
   await openApp(page, await owner.addMember(), '/notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await isConnected;
@@ -80,4 +86,21 @@ test('a colleague sends a birthday wish in one tap', async ({ page, createCompan
 
   await expect(page.getByText('Wished')).toBeVisible();
   expect((await celebrant.get<BirthdayList>('/birthdays')).items[0]?.wisherNames).toEqual(['Asha Verma']);
+});
+
+test('a punch changes the open team list', async ({ page, createCompany, setClock }) => {
+  const now = '2026-06-09T09:30:00+05:30';
+  await setClock(now);
+  const owner = await createCompany();
+  const employee = await owner.addMember();
+  const isConnected = waitForLiveConnection(page);
+  await openApp(page, owner, '/team');
+  const row = page.getByRole('button', { name: /Ravi Kumar/ });
+  await expect(row).not.toContainText('Present');
+  await isConnected;
+
+  const { latitude: lat, longitude: lng } = OFFICE_COORDINATES;
+  await employee.post('/punches', { id: randomUUID(), type: 'in', deviceAt: now, lat, lng, accuracyM: 10 });
+
+  await expect(row).toContainText('Present');
 });

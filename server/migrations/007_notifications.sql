@@ -15,6 +15,7 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX notifications_unread ON notifications (company_id, member_id) WHERE NOT read;
+CREATE INDEX notifications_unread_requests ON notifications (target_id) WHERE NOT read AND kind LIKE '%Requested';
 CREATE INDEX notifications_push_pending ON notifications (id) WHERE push_pending;
 
 CREATE TABLE notification_settings (

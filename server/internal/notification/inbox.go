@@ -59,15 +59,8 @@ func (s *Service) MarkTargetRead(ctx context.Context, actor access.Actor, target
 
 // DeleteForTarget removes the notifications about the record targetID from every inbox.
 func (s *Service) DeleteForTarget(ctx context.Context, companyID, targetID uuid.UUID) error {
-	var memberIDs []uuid.UUID
-	err := s.db.Session(ctx).
-		Raw("DELETE FROM notifications WHERE company_id = ? AND target_id = ? RETURNING member_id", companyID, targetID).
-		Scan(&memberIDs).Error
-	if err != nil {
-		return err
-	}
-	s.publishInboxChange(ctx, companyID, memberIDs...)
-	return nil
+	return s.changeInboxes(ctx, companyID,
+		"DELETE FROM notifications WHERE company_id = ? AND target_id = ? RETURNING member_id", companyID, targetID)
 }
 
 // SendMessage records a notification with the actor's own text.

@@ -83,6 +83,21 @@ func TestManagersAreNotifiedExceptTheExcludedOne(t *testing.T) {
 	assert.Equal(t, []int{1, 0, 0}, []int{countUnread(owner), countUnread(hr), countUnread(employee)})
 }
 
+func TestDecisionTakesOnlyItsRequestOffTheManagersBell(t *testing.T) {
+	service, owner, employee := newTeam(t)
+	decided, pending := notification.Params{TargetID: uuid.New()}, notification.Params{TargetID: uuid.New()}
+	for _, params := range []notification.Params{decided, pending} {
+		require.NoError(t, service.RecordForManagers(t.Context(), owner.GetCompanyID(), uuid.Nil, api.NotificationKindLeaveRequested, params))
+	}
+
+	err := service.Record(t.Context(), owner.GetCompanyID(), []uuid.UUID{employee.GetMemberID()}, api.NotificationKindLeaveDecided, decided)
+
+	require.NoError(t, err)
+	unread := apitest.Decode[api.NotificationList](owner.Get("/notifications?unread=true")).Items
+	require.Len(t, unread, 1)
+	assert.Equal(t, &pending.TargetID, unread[0].TargetID)
+}
+
 func TestEachRecipientGetsTheirOwnTarget(t *testing.T) {
 	service, owner, employee := newTeam(t)
 	targetIDs := map[uuid.UUID]uuid.UUID{owner.GetMemberID(): uuid.New(), employee.GetMemberID(): uuid.New()}

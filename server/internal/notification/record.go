@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,8 +14,14 @@ import (
 	"kaamkaaj/internal/live"
 )
 
-// Record notifies recipientIDs, in the transaction that ctx carries. Like every Record method, it is one statement,
-// skips deactivated members, and pushes only after the commit.
+// requestClosingKinds report that a request no longer waits for a decision.
+var requestClosingKinds = []api.NotificationKind{
+	api.NotificationKindLeaveDecided, api.NotificationKindLeaveCancelled,
+	api.NotificationKindCorrectionDecided, api.NotificationKindDeletionDecided,
+}
+
+// Record notifies recipientIDs, in the transaction that ctx carries. Like every Record method, it inserts in one
+// statement, skips deactivated members, and pushes only after the commit.
 func (s *Service) Record(ctx context.Context, companyID uuid.UUID, recipientIDs []uuid.UUID, kind api.NotificationKind, params Params) error {
 	targetIDs := make(map[uuid.UUID]uuid.UUID, len(recipientIDs))
 	for _, recipientID := range recipientIDs {
@@ -67,27 +74,49 @@ func (s *Service) queryMembers(ctx context.Context, companyID uuid.UUID) *gorm.D
 
 // insert adds a row for each member_id and target_id that recipients selects.
 func (s *Service) insert(ctx context.Context, companyID uuid.UUID, recipients *gorm.DB, kind api.NotificationKind, params Params) error {
+	if slices.Contains(requestClosingKinds, kind) {
+		if err := s.markRequestRead(ctx, companyID, params.TargetID); err != nil {
+			return err
+		}
+	}
 	encodedParams, err := json.Marshal(params)
 	if err != nil {
 		return err
 	}
-	var memberIDs []uuid.UUID
-	err = s.db.Session(ctx).Raw(`
+	err = s.changeInboxes(ctx, companyID, `
 		INSERT INTO notifications (id, company_id, kind, params, created_at, member_id, target_id)
 		SELECT ?, ?, ?, ?, ?, member_id, NULLIF(target_id, ?) FROM (?) AS recipients
 		RETURNING member_id`,
-		database.NewID(), companyID, kind, string(encodedParams), s.clock(), uuid.Nil, recipients,
-	).Scan(&memberIDs).Error
+		database.NewID(), companyID, kind, string(encodedParams), s.clock(), uuid.Nil, recipients)
 	if err != nil {
 		return fmt.Errorf("record %s notification: %w", kind, err)
 	}
-	s.publishInboxChange(ctx, companyID, memberIDs...)
 	database.AfterCommit(ctx, func() {
 		select {
 		case s.recorded <- struct{}{}:
 		default:
 		}
 	})
+	return nil
+}
+
+// markRequestRead takes a closed request off the bell of every manager.
+func (s *Service) markRequestRead(ctx context.Context, companyID, requestID uuid.UUID) error {
+	return s.changeInboxes(ctx, companyID, `
+		UPDATE notifications SET read = true
+		WHERE company_id = ? AND target_id = ? AND NOT read AND kind LIKE '%Requested'
+		RETURNING member_id`, companyID, requestID)
+}
+
+// changeInboxes runs a statement that returns member ids, and tells those members that their inbox changed.
+func (s *Service) changeInboxes(ctx context.Context, companyID uuid.UUID, statement string, values ...any) error {
+	var memberIDs []uuid.UUID
+	if err := s.db.Session(ctx).Raw(statement, values...).Scan(&memberIDs).Error; err != nil {
+		return err
+	}
+	if len(memberIDs) > 0 {
+		s.publishInboxChange(ctx, companyID, memberIDs...)
+	}
 	return nil
 }
 

@@ -38,7 +38,6 @@ export default function NotificationSettingsScreen() {
   return (
     <Screen narrow title={t('settings.title')} onRefresh={query.refetch}>
       <PermissionNotice {...permissionState} />
-      <ReminderSettings />
       <QueryState query={query} skeleton={<CardSkeleton lineCount={8} />}>
         {({ settings, member }) => (
           <>
@@ -52,6 +51,7 @@ export default function NotificationSettingsScreen() {
           </>
         )}
       </QueryState>
+      <ReminderSettings />
       {permissionState.permission === 'granted' && (
         <Button
           variant="text"
