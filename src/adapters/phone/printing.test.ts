@@ -7,11 +7,7 @@ const mockDelete = jest.fn();
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  File: class {
-    constructor(readonly uri: string) {}
-    bytes = async () => mockBytes;
-    delete = () => mockDelete(this.uri);
-  },
+  File: jest.fn((uri: string) => ({ bytes: async () => mockBytes, delete: () => mockDelete(uri) })),
 }));
 
 const slip = { name: 'slip.pdf', html: '<p>Net pay</p>', downloadPdf: jest.fn() };

@@ -9,5 +9,5 @@ declare module '@/shared/navigation/routes' {
 
 export const payslipsRoutes: RouteDefinitions = {
   MySalary: { path: 'salary', roles: ALL_ROLES, load: () => import('./screens/MySalaryScreen') },
-  Payslip: { path: 'slips/:payslipId', roles: ALL_ROLES, load: () => import('./screens/PayslipScreen') },
+  Payslip: { path: 'payslips/:payslipId', roles: ALL_ROLES, load: () => import('./screens/PayslipScreen') },
 };
