@@ -22,7 +22,10 @@ async function downloadFile(page: Page, buttonName: string) {
 
 test.beforeEach(({ setClock }) => setClock('2026-07-01T08:00:00+05:30'));
 
-test('an employee opens a slip, reads how PF was worked out and downloads it', async ({ page, createCompany }) => {
+test('an employee opens a slip, reads how PF was worked out and downloads it', async ({
+  page,
+  createCompany,
+}) => {
   const owner = await createCompany();
   const employee = await owner.addMember();
   await finaliseJune(owner);
@@ -31,6 +34,7 @@ test('an employee opens a slip, reads how PF was worked out and downloads it', a
   await page.getByRole('button', { name: /June 2026/ }).click();
   await page.getByRole('button', { name: 'Provident fund (PF): ₹1,800' }).click();
   await expect(page.getByText(/12% of ₹15,000/)).toBeVisible();
+  await page.keyboard.press('Escape');
 
   const pdf = await downloadFile(page, 'Download');
   expect(pdf.name).toBe('salary-slip-2026-06-ravi-kumar.pdf');
@@ -54,6 +58,7 @@ test('the owner downloads the bank file and sees whom it leaves out', async ({ p
   const run = await finaliseJune(owner);
   await openApp(page, owner, `/payroll/runs/${run.id}`);
 
+  await page.getByRole('radio', { name: 'Files' }).click();
   const bankFile = await downloadFile(page, 'Download: Bank transfer file');
   expect(bankFile.text).toContain('NEFT,Ravi Kumar,000123456789,HDFC0001234,28200.00');
   expect(bankFile.text).not.toContain('Meena');

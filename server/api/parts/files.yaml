@@ -182,10 +182,14 @@ schemas:
 
   RunDues:
     type: object
-    required: [dues, total]
+    required: [dues, total, retainedDeductions]
     properties:
       dues: { type: array, items: { $ref: '#/components/schemas/RunDue' } }
-      total: { type: integer, format: int64, description: The cost to the company less what it keeps of the deductions. }
+      total: { type: integer, format: int64 }
+      retainedDeductions:
+        description: Advance recoveries and one-off deductions, by which total is below the cost to the company.
+        type: integer
+        format: int64
   RunDue:
     type: object
     required: [kind, amount, parts]

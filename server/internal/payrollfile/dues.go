@@ -46,6 +46,7 @@ func listDues(run payroll.Run, payslips []payroll.Payslip) api.RunDues {
 	for _, due := range result.Dues {
 		result.Total += due.Amount
 	}
+	result.RetainedDeductions = totals.GetCompanyCost() - result.Total
 	return result
 }
 

@@ -17,7 +17,7 @@ const (
 	rateWidth       = 66.0
 	fieldLabelWidth = 104.0
 	// minBlockHeight keeps a heading with its first row.
-	minBlockHeight = 60.0
+	minBlockHeight = 52.0
 )
 
 // typesetters keeps shaping caches warm between slips.
@@ -43,15 +43,12 @@ func writePDF(output io.Writer, document api.PayslipDocument) error {
 		func() { w.drawSection(&document.Deductions) },
 	)
 	w.drawNet(document)
+	w.drawNotes(document.Notes)
 	w.drawColumns(
 		func() { w.drawAmountFields(document.YearToDate) },
 		func() { w.drawSection(document.EmployerContributions) },
 	)
 	w.drawFields(document.UnpaidDays, contentWidth)
-	w.y += blockGap / 2
-	for _, note := range document.Notes {
-		w.drawRow(fieldRow, cell{note, labelStyle, contentWidth})
-	}
 	w.drawFooters(document)
 	return w.pdf.Output(output)
 }
@@ -151,6 +148,15 @@ func (w *pageWriter) drawNet(document api.PayslipDocument) {
 	w.drawRow(row, cell{document.NetInWords, bodyStyle, contentWidth})
 }
 
+func (w *pageWriter) drawNotes(notes []string) {
+	if len(notes) > 0 {
+		w.y += blockGap / 2
+	}
+	for _, note := range notes {
+		w.drawRow(fieldRow, cell{note, labelStyle, contentWidth})
+	}
+}
+
 func (w *pageWriter) drawFooters(document api.PayslipDocument) {
 	pageCount := w.pdf.PageCount()
 	for pageNumber := 1; pageNumber <= pageCount; pageNumber++ {
@@ -158,7 +164,7 @@ func (w *pageWriter) drawFooters(document api.PayslipDocument) {
 		w.fillRectangle(ruleColor, footerTop, contentWidth, ruleWidth)
 		w.pdf.DrawParagraph(w.typesetter.LayOut(document.Footer, footerStyle, contentWidth), pageMargin, footerTop+cellPadding/2)
 		if pageCount > 1 {
-			pageLabel := fmt.Sprintf("%d / %d", pageNumber, pageCount)
+			pageLabel := fmt.Sprintf("%s · %d / %d", document.Period, pageNumber, pageCount)
 			w.pdf.DrawParagraph(w.typesetter.LayOut(pageLabel, alignRight(footerStyle), contentWidth), pageMargin, footerTop+cellPadding/2)
 		}
 	}

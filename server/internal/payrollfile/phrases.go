@@ -29,11 +29,11 @@ var (
 	phraseEarnings        = phrase{"Earnings", "कमाई"}
 	phraseAdditions       = phrase{"Added this month", "इस महीने जोड़ा गया"}
 	phraseDeductions      = phrase{"Deductions", "कटौती"}
-	phraseEmployerShare   = phrase{"Paid by your employer, on top of your salary", "कंपनी का योगदान, आपके वेतन के अलावा"}
+	phraseEmployerShare   = phrase{"Your employer also pays", "कंपनी का अलग से योगदान"}
 	phraseYearToDate      = phrase{"Year to date (%s)", "इस वित्त वर्ष में अब तक (%s)"}
 	phraseOverrideNote    = phrase{"HR set the paid days to %s. Reason: %s", "HR ने वेतन के दिन %s तय किए। कारण: %s"}
 	phraseAdvanceNote     = phrase{"Advance still to be repaid: %s", "एडवांस की बाकी रकम: %s"}
-	phraseAdvanceSkipped  = phrase{"This month's advance instalment was skipped.", "इस महीने एडवांस की किस्त नहीं काटी गई।"}
+	phraseAdvanceSkipped  = phrase{"This month’s advance instalment was skipped.", "इस महीने एडवांस की किस्त नहीं काटी गई।"}
 	phraseRateNote        = phrase{"Monthly salary from %s to %s: %s", "%s से %s तक मासिक वेतन: %s"}
 )
 
@@ -90,10 +90,10 @@ var (
 	phraseTotalDeductions = phrase{"Total deductions", "कुल कटौती"}
 	phraseNet             = phrase{"Net pay", "हाथ में वेतन"}
 	phraseNetSoFar        = phrase{"Take-home so far", "अब तक हाथ में"}
-	phraseEmployerEPF     = phrase{"Employer's PF", "कंपनी का PF"}
+	phraseEmployerEPF     = phrase{"Employer’s PF", "कंपनी का PF"}
 	phraseEPS             = phrase{"Pension (EPS)", "पेंशन (EPS)"}
 	phraseEDLI            = phrase{"Life cover (EDLI)", "जीवन बीमा (EDLI)"}
-	phraseEmployerESI     = phrase{"Employer's ESI", "कंपनी का ESI"}
+	phraseEmployerESI     = phrase{"Employer’s ESI", "कंपनी का ESI"}
 	phraseEmployerTotal   = phrase{"Total contribution", "कुल योगदान"}
 )
 
@@ -101,7 +101,7 @@ var (
 var (
 	phraseFullMonth       = phrase{"The full monthly amount of %s, since all %d days are paid.", "पूरी मासिक रकम %s, क्योंकि सभी %d दिनों का वेतन बना है।"}
 	phraseProratedTerm    = phrase{"%s a month × %s of %d days", "%[1]s महीना × %[3]d में से %[2]s दिन"}
-	phraseAverageTerm     = phrase{"This month's average rate × %s of %d days", "इस महीने की औसत दर × %[2]d में से %[1]s दिन"}
+	phraseAverageTerm     = phrase{"This month’s average rate × %s of %d days", "इस महीने की औसत दर × %[2]d में से %[1]s दिन"}
 	phraseProrated        = phrase{"%s = %s, to the rupee.", "%s = %s (पूरे रुपयों में)।"}
 	phraseBasicBase       = phrase{"your earned basic of %s", "आपके बने मूल वेतन %s"}
 	phraseGrossBase       = phrase{"your gross earnings of %s", "आपकी कुल कमाई %s"}
@@ -110,7 +110,7 @@ var (
 	phraseCappedPF        = phrase{"%s of %s, the most on which PF is counted, in place of %s. It is saved in your own PF account.", "%[3]s की जगह PF की सीमा %[2]s का %[1]s। यह रकम आपके अपने PF खाते में जमा होती है।"}
 	phraseESIExplanation  = phrase{"%s of %s, rounded up to a rupee. It pays for medical care for you and your family.", "%[2]s का %[1]s, अगले पूरे रुपये तक। इससे आपका और आपके परिवार का इलाज होता है।"}
 	phraseTDSExplanation  = phrase{"Income tax paid to the government in your name: %s so far this financial year. It counts towards your tax return.", "आपके नाम से सरकार को जमा होने वाला आयकर: इस वित्त वर्ष में अब तक %s। यह आपके टैक्स रिटर्न में गिना जाता है।"}
-	phraseStateTax        = phrase{"Your state's tax on employment. %s is the amount for your salary slab this month.", "नौकरी पर लगने वाला राज्य का टैक्स। इस महीने आपके वेतन के स्लैब पर %s बनता है।"}
+	phraseStateTax        = phrase{"Your state’s tax on employment. %s is the amount for your salary slab this month.", "नौकरी पर लगने वाला राज्य का टैक्स। इस महीने आपके वेतन के स्लैब पर %s बनता है।"}
 	phraseAdvanceBalance  = phrase{"An instalment of the advance that you took. %s is left to repay.", "आपके लिए हुए एडवांस की किस्त। अभी %s चुकाना बाकी है।"}
 	phraseAdvanceRepaid   = phrase{"An instalment of the advance that you took. Nothing is left to repay.", "आपके लिए हुए एडवांस की किस्त। अब कुछ बाकी नहीं है।"}
 	phraseOneOffDeduction = phrase{"A deduction that HR entered for this month only.", "HR ने यह कटौती सिर्फ़ इसी महीने के लिए की है।"}
@@ -135,7 +135,7 @@ var (
 )
 
 var unpaidReasonPhrases = map[api.UnpaidReason]phrase{
-	api.UnpaidReasonAbsent:      {"Absent", "ग़ैरहाज़िर"},
+	api.UnpaidReasonAbsent:      {"Absent", "गैरहाज़िर"},
 	api.UnpaidReasonUnpaidLeave: {"Unpaid leave", "बिना वेतन छुट्टी"},
 	api.UnpaidReasonHalfDay:     {"Short hours", "कम घंटे"},
 }

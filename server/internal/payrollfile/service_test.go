@@ -159,3 +159,10 @@ func TestDuesListSalariesTDSAndPFWithTheirDates(t *testing.T) {
 	}}
 	assert.Equal(t, expected, apitest.Decode[api.RunDues](f.owner.Get(f.runPath+"/dues")))
 }
+
+func TestOneOffDeductionStaysWithTheCompany(t *testing.T) {
+	f := newDraft(t)
+	f.owner.Patch(f.slipPath, apitest.JSON{"otherDeductions": []apitest.JSON{{"label": "Breakage", "amount": 700 * rupee}}}).RequireSuccess()
+	f.owner.Post(f.runPath+"/finalise", nil).RequireSuccess()
+	assert.Equal(t, 700*rupee, apitest.Decode[api.RunDues](f.owner.Get(f.runPath+"/dues")).RetainedDeductions)
+}

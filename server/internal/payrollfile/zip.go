@@ -23,7 +23,7 @@ const (
 	// maxZipWorkerCount leaves cores for other requests on a large server.
 	maxZipWorkerCount = 4
 	// typicalPDFByteCount lets a client show progress for a ZIP of unknown length.
-	typicalPDFByteCount = 90_000
+	typicalPDFByteCount = 65_000
 )
 
 // slipArchive is the ZIP of a run's PDFs.

@@ -25,6 +25,7 @@ const STYLES = `
   .line td { border-bottom: 0.6pt solid ${colors.divider}; }
   .total { font-weight: 700; }
   .net { margin-top: 12pt; padding: 6pt 8pt; background: ${colors.primaryContainer}; }
+  .note { padding: 4pt 8pt 0; }
   footer { margin-top: 12pt; padding: 0 8pt; }
 `;
 
@@ -99,9 +100,10 @@ export function renderSlipHtml(slip: PayslipDocument): string {
     </div>
     ${renderElement('p', '', slip.netInWords)}
   </div>
+  ${slip.notes.map((note) => renderElement('p', 'note secondary', note)).join('')}
   ${renderColumns(renderFields(slip.yearToDate, 'end'), renderSection(slip.employerContributions))}
   ${renderFields(slip.unpaidDays)}
-  <footer>${[...slip.notes, slip.footer].map((note) => renderElement('p', 'secondary', note)).join('')}</footer>
+  ${renderElement('footer', 'secondary', slip.footer)}
 </body>
 </html>`;
 }

@@ -8,8 +8,9 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { ValueRow } from '@/shared/components/ValueRow';
-import { formatDate } from '@/shared/format/date';
+import { formatDate, getToday } from '@/shared/format/date';
 import { formatMoney } from '@/shared/format/money';
+import type { ColorName } from '@/shared/theme/themes';
 import { spacing } from '@/shared/theme/tokens';
 import type { RunDue, RunDues } from '@/store/api';
 
@@ -23,6 +24,11 @@ export function DuesCard({ dues }: { dues: RunDues }) {
       ))}
       <View style={styles.total}>
         <ValueRow isTotal label={t('dues.total')} value={formatMoney(dues.total)} />
+        {dues.retainedDeductions > 0 && (
+          <Text variant="small" color="textSecondary">
+            {t('dues.retained', { amount: formatMoney(dues.retainedDeductions) })}
+          </Text>
+        )}
       </View>
     </ListGroup>
   );
@@ -62,18 +68,22 @@ function DueRow({ due }: { due: RunDue }) {
 function DueStatus({ due: { amount, dueOn, unpaidAmount = amount } }: { due: RunDue }) {
   const { t } = useTranslation('payslips');
 
-  function getStatusText(): string {
-    if (unpaidAmount === 0) return t('dues.allPaid');
-    if (!dueOn) return t('dues.stateDate');
+  function getStatus(): { text: string; color: ColorName } {
+    if (unpaidAmount === 0) return { text: t('dues.allPaid'), color: 'success' };
+    if (!dueOn) return { text: t('dues.stateDate'), color: 'textSecondary' };
     const date = formatDate(dueOn);
-    return unpaidAmount < amount
-      ? t('dues.remainingBy', { amount: formatMoney(unpaidAmount), date })
-      : t('dues.payBy', { date });
+    if (unpaidAmount < amount) {
+      return { text: t('dues.remainingBy', { amount: formatMoney(unpaidAmount), date }), color: 'warning' };
+    }
+    // Payments to the government are not recorded, so a past date does not mean that one is overdue.
+    if (dueOn < getToday()) return { text: t('dues.wasDue', { date }), color: 'textSecondary' };
+    return { text: t('dues.payBy', { date }), color: 'warning' };
   }
 
+  const { text, color } = getStatus();
   return (
-    <Text variant="smallStrong" color={unpaidAmount === 0 ? 'success' : 'warning'}>
-      {getStatusText()}
+    <Text variant="smallStrong" color={color}>
+      {text}
     </Text>
   );
 }

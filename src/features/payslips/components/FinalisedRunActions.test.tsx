@@ -34,12 +34,20 @@ function renderActions({
   return renderComponent(<FinalisedRunActions runId="run-1" />, {
     role: 'owner',
     stubs: {
-      'GET /payroll/runs/run-1/dues': { dues: [due], total: due.amount },
+      'GET /payroll/runs/run-1/dues': { dues: [due], total: due.amount, retainedDeductions: 0 },
       'GET /payroll/runs/run-1/exports': { files: [bankFile] },
       [DOWNLOAD_ROUTE]: download,
     },
   });
 }
+
+async function renderFiles(scenario?: Scenario) {
+  const context = renderActions(scenario);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Files' }));
+  return context;
+}
+
+beforeEach(() => jest.setSystemTime(new Date('2026-07-01T10:00:00+05:30')));
 
 const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -48,6 +56,12 @@ test('says whom to pay and by when', async () => {
 
   expect(await screen.findByText('To your employees')).toBeOnTheScreen();
   expect(screen.getByText('Pay by 07/07/2026')).toBeOnTheScreen();
+});
+
+test('stops urging a payment once its date has passed', async () => {
+  renderActions({ due: { kind: 'tds', amount: 50_000, dueOn: '2026-06-07', parts: [] } });
+
+  expect(await screen.findByText('Was due on 07/06/2026')).toBeOnTheScreen();
 });
 
 test.each([
@@ -68,7 +82,7 @@ test('breaks a payment into its parts when it is tapped', async () => {
 });
 
 test('saves a file', async () => {
-  renderActions();
+  await renderFiles();
 
   await pressButton(DOWNLOAD_LABEL);
 
@@ -76,7 +90,7 @@ test('saves a file', async () => {
 });
 
 test('shows progress while a file downloads', async () => {
-  renderActions({ download: NO_RESPONSE });
+  await renderFiles({ download: NO_RESPONSE });
 
   await pressButton(DOWNLOAD_LABEL);
 
@@ -84,7 +98,7 @@ test('shows progress while a file downloads', async () => {
 });
 
 test('warns before downloading a bank file that would pay someone twice', async () => {
-  const { server } = renderActions({ file: { paidCount: 1 } });
+  const { server } = await renderFiles({ file: { paidCount: 1 } });
 
   await pressButton(DOWNLOAD_LABEL);
 
@@ -93,13 +107,15 @@ test('warns before downloading a bank file that would pay someone twice', async 
 });
 
 test('does not offer a file with nobody in it', async () => {
-  renderActions({ file: { memberCount: 0 } });
+  await renderFiles({ file: { memberCount: 0 } });
 
   expect(await screen.findByRole('button', { name: DOWNLOAD_LABEL })).toBeDisabled();
 });
 
 test('says who is left out and why', async () => {
-  renderActions({ file: { omissions: [{ memberId: 'member-2', name: 'Ravi', reason: 'notPaidByBank' }] } });
+  await renderFiles({
+    file: { omissions: [{ memberId: 'member-2', name: 'Ravi', reason: 'notPaidByBank' }] },
+  });
 
   await pressButton('1 person left out');
 
@@ -108,7 +124,7 @@ test('says who is left out and why', async () => {
 });
 
 test('opens the profile of someone left out for a missing detail', async () => {
-  const { navigate } = renderActions({
+  const { navigate } = await renderFiles({
     file: { omissions: [{ memberId: 'member-2', name: 'Ravi', reason: 'noBankAccount' }] },
   });
   await pressButton('1 person left out');

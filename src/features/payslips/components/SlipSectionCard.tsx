@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import { Icon } from '@/shared/components/Icon';
-import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { ValueRow } from '@/shared/components/ValueRow';
 import { formatMoney } from '@/shared/format/money';
-import { radii, sizes, spacing } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/useTheme';
+import { sizes, spacing } from '@/shared/theme/tokens';
 import type { SlipLine, SlipSection } from '@/store/api';
 
 /** Lines of a slip and their total. Tapping a line shows how it was worked out. */
@@ -32,39 +31,31 @@ export function SlipSectionCard({ section }: { section: SlipSection }) {
 }
 
 function ExplainedLine({ line }: { line: SlipLine }) {
-  const { tints } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const amount = formatMoney(line.amount);
 
   return (
-    <Stack gap="none">
+    <>
       <Touchable
         aria-label={`${line.label}: ${amount}`}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => setIsSheetVisible(true)}
         style={styles.line}
       >
         <Text>{line.label}</Text>
-        <Icon
-          name={isExpanded ? 'information-circle' : 'information-circle-outline'}
-          size={18}
-          color="primary"
-        />
+        <Icon name="information-circle-outline" size={18} color="primary" />
         <Text variant="bodyStrong" align="right" style={styles.amount}>
           {amount}
         </Text>
       </Touchable>
-      {isExpanded && (
-        <View style={[styles.explanation, { backgroundColor: tints.primary }]}>
-          <Text variant="small">{line.explanation}</Text>
-        </View>
-      )}
-    </Stack>
+      <BottomSheet visible={isSheetVisible} title={line.label} onClose={() => setIsSheetVisible(false)}>
+        <Text variant="display">{amount}</Text>
+        <Text>{line.explanation}</Text>
+      </BottomSheet>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget },
   amount: { flexGrow: 1, flexShrink: 0 },
-  explanation: { padding: spacing.md, marginBottom: spacing.xs, borderRadius: radii.field },
 });

@@ -30,9 +30,12 @@ export default {
     download: 'Download',
     share: 'Share',
   },
+  afterPayroll: 'Payments and files',
   dues: {
     title: 'What to pay',
     total: 'Total',
+    retained: 'You keep {{amount}} of advance instalments and other deductions.',
+    wasDue: 'Was due on {{date}}',
     payBy: 'Pay by {{date}}',
     remainingBy: '{{amount}} left to pay by {{date}}',
     stateDate: 'Check your state’s due date',

@@ -10,7 +10,7 @@ export default {
     showMore_one: '{{count}} और तारीख़ देखें',
     showMore_other: '{{count}} और तारीख़ें देखें',
     halfDay: '{{reason}}, आधा दिन',
-    reasons: { absent: 'ग़ैरहाज़िर', unpaidLeave: 'बिना वेतन छुट्टी', halfDay: 'कम घंटे' },
+    reasons: { absent: 'गैरहाज़िर', unpaidLeave: 'बिना वेतन छुट्टी', halfDay: 'कम घंटे' },
   },
   list: {
     title: 'वेतन पर्चियाँ',
@@ -30,9 +30,12 @@ export default {
     download: 'डाउनलोड',
     share: 'शेयर करें',
   },
+  afterPayroll: 'भुगतान और फ़ाइलें',
   dues: {
-    title: 'किसे कितना देना है',
+    title: 'क्या देना है',
     total: 'कुल',
+    retained: 'एडवांस की किस्त और अन्य कटौती के {{amount}} आपके पास रहते हैं।',
+    wasDue: 'आख़िरी तारीख़ {{date}} थी',
     payBy: '{{date}} तक दें',
     remainingBy: 'बाकी {{amount}}, {{date}} तक दें',
     stateDate: 'अपने राज्य की आख़िरी तारीख़ देख लें',
