@@ -7,19 +7,21 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
-type CombinedData<Queries extends Record<string, QueryResult<unknown>>> = {
-  [Key in keyof Queries]: NonNullable<Queries[Key]['currentData']>;
+type CombinedData<Queries> = {
+  [Key in keyof Queries]: Queries[Key] extends QueryResult<unknown>
+    ? NonNullable<Queries[Key]['currentData']>
+    : never;
 };
 
 /** Joins several queries into one result that has data once all of them do. None may be skipped. */
-export function combineQueries<Queries extends Record<string, QueryResult<unknown>>>(
-  queries: Queries,
-): QueryResult<CombinedData<Queries>> {
-  const results = Object.values(queries);
-  const entries = Object.entries(queries).map(([key, query]) => [key, query.currentData] as const);
-  const isComplete = entries.every(([, data]) => data !== undefined);
+export function combineQueries<Queries extends object>(queries: Queries): QueryResult<CombinedData<Queries>> {
+  // With QueryResult as the constraint, a hook called inside the argument would infer its data as unknown.
+  const entries = Object.entries(queries) as [string, QueryResult<unknown>][];
+  const results = entries.map(([, query]) => query);
+  const isComplete = results.every((query) => query.currentData !== undefined);
+  const data = Object.fromEntries(entries.map(([key, query]) => [key, query.currentData]));
   return {
-    currentData: isComplete ? (Object.fromEntries(entries) as CombinedData<Queries>) : undefined,
+    currentData: isComplete ? (data as CombinedData<Queries>) : undefined,
     error: results.find((query) => query.error)?.error,
     isFetching: results.some((query) => query.isFetching),
     refetch: () => Promise.all(results.map((query) => query.refetch())),
