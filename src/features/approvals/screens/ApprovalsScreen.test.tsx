@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createCorrectionRequest } from '@/testing/attendanceFixtures';
 import { createDashboard, createTeamSummary } from '@/testing/dashboardFixtures';
 import { createLeaveApproval, createLeaveRequest } from '@/testing/leaveFixtures';
 import { renderAppHook, renderScreen } from '@/testing/render';
@@ -11,20 +12,7 @@ import ApprovalsScreen from './ApprovalsScreen';
 const DECISION = 'POST /leave/request-1/decision';
 
 /** Older than the leave request of the fixtures. */
-const CORRECTION = {
-  id: 'correction-1',
-  memberId: 'zoya',
-  memberName: 'Zoya Khan',
-  date: '2026-05-29',
-  inTime: '09:30',
-  outTime: '18:30',
-  reason: 'Phone was off',
-  dayStatus: 'present',
-  status: 'pending',
-  decidedBy: null,
-  comment: null,
-  createdAt: '2026-05-30T04:30:00Z',
-};
+const CORRECTION = createCorrectionRequest({ memberName: 'Zoya Khan', createdAt: '2026-05-30T04:30:00Z' });
 
 function renderInbox(stubs: Stubs = {}) {
   return renderScreen(ApprovalsScreen, {

@@ -28,7 +28,6 @@ export default function ApprovalsScreen({ navigation }: ScreenProps<'Approvals'>
 
   return (
     <ListScreen
-      narrow
       header={
         <HeaderBlock
           title={t('title')}
