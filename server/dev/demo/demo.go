@@ -53,7 +53,8 @@ func SeedIfEmpty(ctx context.Context, services *httpapi.Handlers, clock *fake.Cl
 		defer clock.Resume()
 	}
 	steps := []func(context.Context) error{
-		s.createCompany, s.createStaff, s.createHolidays, s.replayHistory, s.createPayroll, s.createPendingRequests, s.createPosts,
+		s.createCompany, s.createStaff, s.createHolidays, s.replayHistory, s.createPayroll, s.clearInboxes,
+		s.createPendingRequests, s.createPosts,
 	}
 	return services.DB.Transaction(ctx, func(ctx context.Context) error {
 		for _, step := range steps {
@@ -89,6 +90,9 @@ func (s *seeder) createCompany(ctx context.Context) (err error) {
 		return err
 	}
 	s.owner.MemberID = members[0].ID
+	if _, err := s.Companies.DismissSetupStep(ctx, s.owner, api.SetupStepLeave); err != nil {
+		return err
+	}
 	_, err = s.Companies.SetPlanEnd(ctx, s.owner.CompanyID, s.start.AddDays(365).Start())
 	return err
 }
@@ -101,10 +105,19 @@ func (s *seeder) createStaff(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	for index := range profiles {
+	floorShift, err := s.Schedule.CreateShift(ctx, s.owner, api.ShiftInput{
+		Name: "Shop floor", Start: civil.NewTimeOfDay(10, 0), End: civil.NewTimeOfDay(19, 30),
+		GraceMin: new(10), WeekOffs: &api.WeekOffs{int(time.Tuesday)},
+	})
+	if err != nil {
+		return err
+	}
+	for index, person := range profiles {
 		input := buildMemberInput(index, s.start, s.today)
 		if index == watchmanIndex {
 			input.ShiftID = &nightShift.ID
+		} else if person.department != "Office" && person.department != "Tailoring" {
+			input.ShiftID = &floorShift.ID
 		}
 		created, err := s.Members.Create(ctx, s.owner, input)
 		if err != nil {

@@ -5,8 +5,19 @@ import (
 	"time"
 
 	"kaamkaaj/api"
+	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/civil"
 )
+
+// clearInboxes marks the history's notifications as read, so only recent ones are on the bell.
+func (s *seeder) clearInboxes(ctx context.Context) error {
+	for _, actor := range append([]access.Actor{s.owner}, s.staff...) {
+		if err := s.Notifications.MarkRead(ctx, actor, nil); err != nil {
+			return err
+		}
+	}
+	return nil
+}
 
 func (s *seeder) createPendingRequests(ctx context.Context) error {
 	s.clock.Freeze(s.now.Add(-20 * time.Hour))

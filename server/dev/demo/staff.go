@@ -105,6 +105,6 @@ func buildMemberInput(index int, start, today civil.Date) api.MemberInput {
 // getBirthDate spreads the birthdays over the year, with one today and some in the coming days.
 func getBirthDate(index int, today civil.Date) civil.Date {
 	const todayIndex = 6
-	birthday := today.AddDays((index - todayIndex) * (index - todayIndex + 2)).Start()
+	birthday := today.AddDays((index - todayIndex) * (index + 1) * 3 / 5).Start()
 	return civil.NewDate(birthday.Year()-22-index*7%25, birthday.Month(), birthday.Day())
 }
