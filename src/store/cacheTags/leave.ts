@@ -11,7 +11,7 @@ export const leaveCacheTags: CacheTags = {
   listLeaveBalances: BALANCE_SOURCES,
   getLeaveStatement: BALANCE_SOURCES,
   listLeaveRequests: BALANCE_SOURCES,
-  // The tab badge keeps this query active, and every punch invalidates Attendance.
+  // The Approvals tab stays mounted, and every punch invalidates Attendance.
   listLeaveApprovals: SETTINGS,
   getLeaveCalendar: BALANCE_SOURCES,
   previewLeaveRequest: BALANCE_SOURCES,

@@ -12,6 +12,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import type { Tone } from '@/shared/theme/themes';
 import { radii, spacing } from '@/shared/theme/tokens';
+import { useIsWide } from '@/shared/theme/useIsWide';
 import type { LeaveBalance, LeaveBalanceList } from '@/store/api';
 
 import { getColumnCount } from '../display';
@@ -24,12 +25,14 @@ interface BalanceRingsProps {
 }
 
 const RING_SIZE = 78;
+const WIDE_COLUMN_COUNT = 6;
 const RING_TONES: Tone[] = ['primary', 'success', 'halfDay', 'holiday'];
 
 /** A card with one ring for each leave type. A ring opens its statement. */
 export function BalanceRings({ query, memberId }: BalanceRingsProps) {
   const { t } = useTranslation('leave');
   const navigation = useNavigation();
+  const isWide = useIsWide();
 
   return (
     <QueryState query={query} skeleton={<RingsSkeleton />}>
@@ -46,7 +49,7 @@ export function BalanceRings({ query, memberId }: BalanceRingsProps) {
                 key={balance.typeId}
                 balance={balance}
                 tone={RING_TONES[index % RING_TONES.length] ?? 'primary'}
-                columnCount={getColumnCount(items.length)}
+                columnCount={isWide ? WIDE_COLUMN_COUNT : getColumnCount(items.length)}
                 onPress={() => navigation.navigate('LeaveStatement', { typeId: balance.typeId, memberId })}
               />
             ))}
