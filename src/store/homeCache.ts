@@ -2,16 +2,14 @@ import type { Middleware } from '@reduxjs/toolkit';
 
 import type { KeyValueStorage } from '@/adapters/storage';
 
-import { api } from './api';
+import { api, type Dashboard } from './api';
 import type { RootState } from './rootReducer';
 import type { AppDispatch } from './store';
 
 const STORAGE_KEY = 'home';
-const HOME_ENDPOINT = 'getDashboard';
 
-function selectHome(state: RootState): unknown {
-  return Object.values(state.api.queries).find((query) => query?.endpointName === HOME_ENDPOINT)?.data;
-}
+const selectHomeQuery = api.endpoints.getDashboard.select();
+const selectHome = (state: RootState) => selectHomeQuery(state).data;
 
 /** Stores Home, the only query that persists, and empties both caches on sign-out or a change of company. */
 export const createCacheMiddleware =
@@ -39,8 +37,7 @@ export const createCacheMiddleware =
 export function restoreHome(dispatch: AppDispatch, storage: KeyValueStorage): void {
   const json = storage.getItem(STORAGE_KEY);
   if (!json) return;
-  dispatch(
-    api.util.upsertQueryEntries([{ endpointName: HOME_ENDPOINT, arg: undefined, value: JSON.parse(json) }]),
-  );
-  dispatch(api.util.prefetch(HOME_ENDPOINT, undefined, { force: true }));
+  const value = JSON.parse(json) as Dashboard;
+  dispatch(api.util.upsertQueryEntries([{ endpointName: 'getDashboard', arg: undefined, value }]));
+  dispatch(api.util.prefetch('getDashboard', undefined, { force: true }));
 }
