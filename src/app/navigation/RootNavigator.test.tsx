@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Button, Platform } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import type { ScreenProps } from '@/shared/navigation/routes';
 import type { Session } from '@/store/api';
@@ -13,8 +13,8 @@ jest.mock('@/features/home/screens/HomeScreen', () => ({ __esModule: true, defau
 function MockHomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <>
-      <Button title="Open More" onPress={() => navigation.navigate('More')} />
-      <Button title="Open Appearance" onPress={() => navigation.navigate('Appearance')} />
+      <Text onPress={() => navigation.navigate('More')}>Open More</Text>
+      <Text onPress={() => navigation.navigate('Appearance')}>Open Appearance</Text>
     </>
   );
 }

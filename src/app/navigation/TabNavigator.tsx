@@ -28,7 +28,7 @@ function TabStack({ root, role }: { root: RouteName; role: AppRole }) {
 export function TabNavigator() {
   const { appRole } = useCurrentMember();
   const isWide = useIsWide();
-  const tabs = getTabs(appRole).filter(({ root }) => getRoutes(appRole).some(({ name }) => name === root));
+  const tabs = getTabs(appRole);
   usePendingCompanySetup();
 
   return (
