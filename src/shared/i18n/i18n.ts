@@ -1,10 +1,9 @@
-// Hermes has no Intl.PluralRules, which i18next needs for plural forms.
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from './locales/en';
 import hi from './locales/hi';
+import './pluralRules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
