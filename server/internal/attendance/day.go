@@ -140,7 +140,8 @@ func (d *Day) applyOverride(input DayInput) {
 		d.WorkedMin = int(d.OutAt.Sub(d.InAt) / time.Minute)
 	}
 	if override.Status == api.AttendanceStatusAbsent {
-		d.InAt, d.OutAt, d.WorkedMin = time.Time{}, time.Time{}, 0
+		// The punched times stay visible, so HR notices someone who arrived after being marked absent.
+		d.WorkedMin = 0
 	}
 	if override.Status == api.AttendanceStatusHalfDay && input.Leave != nil && !input.IsHoliday && !input.IsWeekOff {
 		d.Leave = Leave{IsPaid: input.Leave.IsPaid, IsHalfDay: true}

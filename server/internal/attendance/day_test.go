@@ -181,3 +181,13 @@ func TestCorrectionToHalfDayKeepsHalfOfTheLeave(t *testing.T) {
 
 	assert.Equal(t, attendance.Leave{IsPaid: true, IsHalfDay: true}, attendance.EvaluateDay(input, nextWeek).Leave)
 }
+
+func TestCorrectionToAbsentCountsNoTimeButShowsTheArrival(t *testing.T) {
+	input := newDayInput("06-09 11:00:00", "06-09 18:30:00")
+	input.Override = &attendance.Override{Status: "absent"}
+
+	day := attendance.EvaluateDay(input, nextWeek)
+
+	assert.Zero(t, day.WorkedMin)
+	assert.Equal(t, parseInstant("06-09 11:00:00"), day.InAt)
+}

@@ -67,6 +67,7 @@ function ActivePunchCard({ status }: { status: PunchStatus }) {
         <WorkedHours day={day} />
         <Button
           size="large"
+          variant={day.state === 'out' ? 'tonal' : 'filled'}
           icon={nextType === 'in' ? 'log-in-outline' : 'log-out-outline'}
           label={t(step === 'idle' ? `punch.actions.${nextType}` : `punch.${step}`)}
           loading={step !== 'idle'}
