@@ -134,18 +134,32 @@ test('the app starts from its cache while the server is unreachable, and punches
   ).toHaveLength(1);
 });
 
-test('a punch reaches an open team list without a refresh', async ({ page, team }) => {
+/** Resolves once the app is open at `path` and its live connection is ready. */
+async function openLiveApp(page: Page, user: ApiClient, path: string) {
   const isConnected = new Promise((resolve) =>
     page.on('websocket', (socket) => socket.on('framereceived', resolve)),
   );
-  await openApp(page, team.owner, '/team');
+  await openApp(page, user, path);
+  await isConnected;
+}
+
+test('a punch reaches an open team list without a refresh', async ({ page, team }) => {
+  await openLiveApp(page, team.owner, '/team');
   const row = page.getByRole('button', { name: /Ravi Kumar/ });
   await expect(row).toContainText('Not yet in');
-  await isConnected;
 
   await punchOnAnotherDevice(team.employee, 'in');
 
   await expect(row).toContainText('Present');
+});
+
+test('a punch reaches the owner’s Home without a refresh', async ({ page, team }) => {
+  await openLiveApp(page, team.owner, '/');
+  await expect(page.getByRole('button', { name: /^Not yet in\D*1/ })).toBeVisible();
+
+  await punchOnAnotherDevice(team.employee, 'in');
+
+  await expect(page.getByRole('button', { name: /^Present\D*1/ })).toBeVisible();
 });
 
 test('a forgotten punch-out is corrected through a request', async ({ page, team, setClock }) => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { toInstant } from '@/shared/format/date';
 import type { AttendanceLog } from '@/store/api';
@@ -35,7 +35,10 @@ async function renderLog(log: AttendanceLog, stubs: Stubs = {}) {
   return context;
 }
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('acceptance 3: the log shows the time and place of an unflagged punch', async () => {
   await renderLog(createAttendanceLog(createDay('present', { punches: [createPunch()] })));
