@@ -1,4 +1,4 @@
-import { MANAGER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
+import { ALL_ROLES, MANAGER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -19,4 +19,15 @@ export const employeesRoutes: RouteDefinitions = {
     presentation: 'modal',
     load: () => import('./screens/EmployeeFormScreen'),
   },
+  EmployeeImport: {
+    path: 'employees/import',
+    roles: MANAGER_ROLES,
+    load: () => import('./screens/EmployeeImportScreen'),
+  },
+  EmployeeDetail: {
+    path: 'employees/:memberId',
+    roles: MANAGER_ROLES,
+    load: () => import('./screens/EmployeeDetailScreen'),
+  },
+  MyProfile: { path: 'profile', roles: ALL_ROLES, load: () => import('./screens/MyProfileScreen') },
 };
