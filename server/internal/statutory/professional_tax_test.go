@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/statutory"
@@ -92,7 +93,7 @@ func TestStatesWithDisputedSlabsLevyTheTaxButListNoSlabs(t *testing.T) {
 func TestCompanySlabsReplaceTheStateSlabs(t *testing.T) {
 	schedule, _ := statutory.GetProfessionalTaxSchedule("MN", june)
 	schedule.Slabs = []statutory.ProfessionalTaxSlab{{UpTo: new(5_000 * rupee)}, {Amount: 100 * rupee}}
-	assert.NoError(t, statutory.ValidateProfessionalTaxSlabs(schedule.Slabs))
+	require.NoError(t, statutory.ValidateProfessionalTaxSlabs(schedule.Slabs))
 	assert.Equal(t, 100*rupee, schedule.CalculateTax(statutory.ProfessionalTaxInput{Month: june, Gross: 9_000 * rupee}))
 }
 
