@@ -34,7 +34,7 @@ test('an employee opens a slip, reads how PF was worked out and downloads it', a
   await page.getByRole('button', { name: /June 2026/ }).click();
   await page.getByRole('button', { name: 'Provident fund (PF): ₹1,800' }).click();
   await expect(page.getByText(/12% of ₹15,000/)).toBeVisible();
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Close' }).last().click();
 
   const pdf = await downloadFile(page, 'Download');
   expect(pdf.name).toBe('salary-slip-2026-06-ravi-kumar.pdf');

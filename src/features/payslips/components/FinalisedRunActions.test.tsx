@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { PayrollExport, RunDue } from '@/store/api';
 import { renderComponent } from '@/testing/render';
@@ -43,13 +43,13 @@ function renderActions({
 
 async function renderFiles(scenario?: Scenario) {
   const context = renderActions(scenario);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Files' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Files' }));
   return context;
 }
 
 beforeEach(() => jest.setSystemTime(new Date('2026-07-01T10:00:00+05:30')));
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('says whom to pay and by when', async () => {
   renderActions();
@@ -76,7 +76,7 @@ test.each([
 test('breaks a payment into its parts when it is tapped', async () => {
   renderActions({ due: { kind: 'pf', amount: 50_000, parts: [{ kind: 'adminCharge', amount: 50_000 }] } });
 
-  fireEvent.press(await screen.findByText('PF'));
+  await userEvent.press(await screen.findByText('PF'));
 
   expect(screen.getByText('Admin charge')).toBeOnTheScreen();
 });

@@ -18,10 +18,9 @@ const PANELS = ['dues', 'exports'] as const;
 
 /** What a finalised run owes, and its files. It has no scroll view of its own. */
 export function FinalisedRunActions({ runId }: { runId: string }) {
-  const query = combineQueries({
-    dues: useGetRunDuesQuery({ id: runId }),
-    exports: useGetPayrollExportsQuery({ id: runId }),
-  });
+  const duesQuery = useGetRunDuesQuery({ id: runId });
+  const exportsQuery = useGetPayrollExportsQuery({ id: runId });
+  const query = combineQueries({ dues: duesQuery, exports: exportsQuery });
 
   return (
     <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderComponent } from '@/testing/render';
 import { createPage, type Stub } from '@/testing/stubServer';
@@ -26,7 +26,7 @@ test('loads earlier slips on request', async () => {
     params.cursor ? createPage([createSlip('2025-06')]) : createPage([createSlip('2026-06')], 'next'),
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show earlier slips' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Show earlier slips' }));
 
   expect(await screen.findByText('June 2025')).toBeOnTheScreen();
 });

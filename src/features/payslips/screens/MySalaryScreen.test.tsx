@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { MonthSoFar, UnpaidDate } from '@/store/api';
 import { renderScreen } from '@/testing/render';
@@ -28,7 +28,7 @@ test('counts the paid and unpaid days so far', async () => {
 test('opens a correction request for an unpaid date', async () => {
   const { navigate } = renderSalary([createAbsence(2)]);
 
-  fireEvent.press(await screen.findByText('Thu, 02/07/2026'));
+  await userEvent.press(await screen.findByText('Thu, 02/07/2026'));
 
   expect(navigate).toHaveBeenCalledWith('CorrectionRequest', { date: '2026-07-02' });
 });
@@ -36,7 +36,7 @@ test('opens a correction request for an unpaid date', async () => {
 test('reveals the unpaid dates beyond the first three', async () => {
   renderSalary([1, 2, 3, 4].map(createAbsence));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show 1 more date' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Show 1 more date' }));
 
   expect(screen.getByText('Sat, 04/07/2026')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('reveals the unpaid dates beyond the first three', async () => {
 test('opens a slip', async () => {
   const { navigate } = renderSalary();
 
-  fireEvent.press(await screen.findByText('June 2026'));
+  await userEvent.press(await screen.findByText('June 2026'));
 
   expect(navigate).toHaveBeenCalledWith('Payslip', { payslipId: 'slip-1' });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { PayslipDocument } from '@/store/api';
 import { createPayslipDocument } from '@/testing/payslipDocumentFixtures';
@@ -23,7 +23,7 @@ function renderSlip(overrides: Partial<PayslipDocument> = {}, stubs: Stubs = {})
   });
 }
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('shows the net in words and the year to date', async () => {
   renderSlip();
@@ -37,7 +37,7 @@ test('explains a line when it is tapped', async () => {
   const line = await screen.findByRole('button', { name: 'Provident fund (PF): ₹1,800' });
   expect(screen.queryByText('12% of ₹15,000.')).not.toBeOnTheScreen();
 
-  fireEvent.press(line);
+  await userEvent.press(line);
 
   expect(screen.getByText('12% of ₹15,000.')).toBeOnTheScreen();
 });
