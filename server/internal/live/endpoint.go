@@ -32,10 +32,7 @@ const (
 	minSendInterval = 400 * time.Millisecond
 )
 
-var (
-	errRoleChanged = errors.New("role of the member changed")
-	errHubStopped  = errors.New("hub stopped")
-)
+var errHubStopped = errors.New("hub stopped")
 
 // Authenticator applies the checks of an HTTP request to accessToken.
 type Authenticator func(ctx context.Context, accessToken string) (access.Actor, error)
@@ -100,7 +97,8 @@ func (e *Endpoint) serveConnection(ctx context.Context, connection *websocket.Co
 	recheckAccess := func() error {
 		current, err := e.authenticateMember(ctx, accessToken)
 		if err == nil && current != actor {
-			return errRoleChanged
+			// The app refreshes its session, and so learns the new role.
+			return apperror.New(api.ErrorCodeUnauthenticated, "the role of the member changed")
 		}
 		return err
 	}

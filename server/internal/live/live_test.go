@@ -7,7 +7,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -143,7 +142,7 @@ func TestSocketClosesWhenTheRoleChanges(t *testing.T) {
 
 	servers.owner.Patch("/members/"+hr.GetMemberID().String(), apitest.JSON{"appRole": "employee"}).RequireSuccess()
 
-	assert.Equal(t, websocket.CloseTryAgainLater, socket.WaitForClose())
+	assert.Equal(t, live.CloseUnauthenticated, socket.WaitForClose())
 }
 
 func TestSocketRefusesAnInvalidToken(t *testing.T) {

@@ -2,7 +2,7 @@ import type { LiveSocket } from '@/adapters/liveSocket';
 
 import type { LiveMessage } from './messages';
 
-/** The server closes with these when the token expired, the session was revoked or the member was deactivated. */
+/** The server closes with these when the token expired, or the member's session, role or access changed. */
 const REFUSAL_CLOSE_CODES = [4401, 4403];
 
 const FIRST_RETRY_DELAY_MS = 1000;
