@@ -16,10 +16,16 @@ const renderSettings = (stubs: Stubs = {}) =>
     },
   });
 
+/** Testing Library's toBeChecked does not recognise Android's native switch, whose prop is `on`. */
+async function findSwitchValue(label: string): Promise<boolean> {
+  const { props } = await screen.findByLabelText(label);
+  return props.on ?? props.value;
+}
+
 test('offers an employee only the categories that they receive', async () => {
   renderSettings();
 
-  expect(await screen.findByRole('switch', { name: 'Birthday wishes' })).not.toBeChecked();
+  expect(await findSwitchValue('Birthday wishes')).toBe(false);
   expect(screen.queryByText('New requests')).toBeNull();
 });
 
@@ -41,7 +47,7 @@ test('switches back when saving fails', async () => {
   fireEvent.press(await screen.findByText('Announcements'));
 
   await screen.findByText(/went wrong/);
-  expect(screen.getByRole('switch', { name: 'Announcements' })).toBeChecked();
+  expect(await findSwitchValue('Announcements')).toBe(true);
 });
 
 test('hides the member’s birthday', async () => {
