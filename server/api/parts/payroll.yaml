@@ -506,16 +506,18 @@ schemas:
       label: { type: string }
       amount: { type: integer, format: int64 }
   OneOffDeduction:
+    description: A line of another `kind` is calculated, so it is ignored when a client sends a slip's lines back.
     type: object
     required: [label, amount]
     properties:
+      kind: { $ref: '#/components/schemas/DeductionKind' }
       label: { type: string, maxLength: 60 }
       amount: { $ref: '#/components/schemas/Paise' }
   PayslipUpdate:
-    description: Omitted values are kept. `arrears` replaces the additions of kind `arrear` with one line, and `tds` applies to this slip only.
+    description: Omitted values are kept. `arrears` replaces the additions of kind `arrear` with one line and cannot accompany `additions`. `tds` applies to this slip only.
     type: object
     properties:
-      additions: { type: array, maxItems: 40, items: { $ref: '#/components/schemas/PayslipAddition' }, description: 'Replaces the manual additions. `previousMonth` is refused.' }
+      additions: { type: array, maxItems: 40, items: { $ref: '#/components/schemas/PayslipAddition' }, description: 'Replaces the manual additions. A `previousMonth` line is ignored.' }
       arrears: { $ref: '#/components/schemas/Paise' }
       otherDeductions: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/OneOffDeduction' }, description: Replaces the one-off deductions. }
       payableDays: { type: number, minimum: 0, maximum: 31, multipleOf: 0.5, description: 'Needs `overrideReason`.' }

@@ -6,8 +6,6 @@ import (
 	"kaamkaaj/internal/statutory"
 )
 
-const monthsPerYear = 12
-
 func calculatePF(input *Input, settings Settings, earnings Components) ProvidentFund {
 	if !settings.PFRegistered || !input.getClosingSalary().PFOptIn {
 		return ProvidentFund{}
@@ -68,13 +66,10 @@ func calculateProfessionalTax(input *Input, settings Settings, gross int64) int6
 		return 0
 	}
 	salary := input.getClosingSalary()
-	incomeTax := statutory.EstimateTDS(statutory.TDSInput{
-		Month: input.Month, ProjectedAnnualSalary: salary.GetMonthlyGross() * monthsPerYear,
-	}).AnnualTax
 	return settings.getProfessionalTaxSchedule(input.State, input.Month).CalculateTax(statutory.ProfessionalTaxInput{
 		Month: input.Month, Gross: gross, MonthlyRate: salary.GetMonthlyGross(),
 		JoiningMonth:  min(input.Month, input.Member.GetJoiningDate().Month()),
 		IsWoman:       input.Member.Gender == api.GenderFemale,
-		PaysIncomeTax: incomeTax > 0 || salary.MonthlyTDS > 0,
+		PaysIncomeTax: input.isTaxable(salary) || salary.MonthlyTDS > 0,
 	})
 }

@@ -122,14 +122,15 @@ func (r rowReview) inspectAmounts() {
 	}
 }
 
-// inspectTDS does not offer to stop TDS that HR chose to deduct where the estimate is nil.
 func (r rowReview) inspectTDS() {
 	if r.Member.OldTaxRegime || r.pay.IsTDSOverridden {
 		return
 	}
 	hasPAN := r.Member.PAN != ""
 	estimate := EstimateTDS(&r.Input, r.pay.Gross+r.pay.Arrears, r.taxHistory, hasPAN)
-	if estimate > 0 && max(estimate-r.pay.TDS, r.pay.TDS-estimate) > tdsTolerance {
+	// TDS on a salary that was never taxable is HR's choice, not the remainder of an earlier estimate.
+	isVoluntary := estimate == 0 && !slices.ContainsFunc(r.Salaries, r.isTaxable)
+	if !isVoluntary && max(estimate-r.pay.TDS, r.pay.TDS-estimate) > tdsTolerance {
 		r.add(api.ReviewKindTdsEstimate, api.ReviewItem{Amount: &estimate, PreviousAmount: new(r.pay.TDS), PanMissing: new(!hasPAN)})
 	}
 }

@@ -160,6 +160,25 @@ func TestTDSBehindTheProjectionIsUpdatedFromThisMonthOn(t *testing.T) {
 	assert.Equal(t, []api.ReviewKind{api.ReviewKindRulesUnanswered}, f.listReviewKinds(run.ID))
 }
 
+func TestTDSIsOfferedToStopAfterAPayCut(t *testing.T) {
+	f := newFixture(t)
+	memberID := f.addMember(JSON{"salary": JSON{"basic": monthlyPay, "monthlyTds": 8_125 * rupee}})
+	payCut := JSON{"basic": 50_000 * rupee, "monthlyTds": 8_125 * rupee, "effectiveFrom": "2026-06-01"}
+	f.owner.Post("/members/"+memberID.String()+"/salary-structures", payCut).RequireSuccess()
+
+	items := f.listReviewItems(f.owner.MustCreateRun("2026-06").ID, api.ReviewKindTdsEstimate)
+
+	require.Len(t, items, 1)
+	assert.Zero(t, *items[0].Amount)
+}
+
+func TestVoluntaryTDSOnAnUntaxedSalaryIsNotQuestioned(t *testing.T) {
+	f := newFixture(t)
+	f.addMember(JSON{"salary": apitest.Merge(standardSalary, JSON{"monthlyTds": 500 * rupee})})
+
+	assert.Empty(t, f.listReviewItems(f.owner.MustCreateRun("2026-06").ID, api.ReviewKindTdsEstimate))
+}
+
 func TestNoTDSIsOfferedOnTheOldRegime(t *testing.T) {
 	f := newFixture(t)
 	f.addMember(JSON{"oldTaxRegime": true, "salary": JSON{"basic": monthlyPay}})

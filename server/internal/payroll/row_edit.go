@@ -100,9 +100,11 @@ func (e *Edits) apply(update api.PayslipUpdate, month civil.Month) error {
 			return apperror.InvalidField("overrideReason", api.FieldErrorCodeRequired)
 		}
 	}
-	if err := e.replaceAdditions(update.Additions); err != nil {
-		return err
+	if update.Additions != nil && update.Arrears != nil {
+		// A slip's arrears already includes its additions, so applying both would pay them twice.
+		return apperror.InvalidField("arrears", api.FieldErrorCodeInvalid)
 	}
+	e.replaceAdditions(update.Additions)
 	if update.Arrears != nil {
 		e.Additions = slices.DeleteFunc(e.Additions, func(line Addition) bool { return line.Kind == api.AdditionKindArrear })
 		e.Additions = append(e.Additions, Addition{Kind: api.AdditionKindArrear, Amount: money.RoundHalfUp(*update.Arrears)})
@@ -122,20 +124,18 @@ func (e *Edits) reset(override api.PayslipOverride) {
 }
 
 // replaceAdditions keeps the additions when lines is nil.
-func (e *Edits) replaceAdditions(lines []api.PayslipAddition) error {
+func (e *Edits) replaceAdditions(lines []api.PayslipAddition) {
 	if lines == nil {
-		return nil
+		return
 	}
-	e.Additions = make([]Addition, len(lines))
-	for index, line := range lines {
-		if line.Kind == api.AdditionKindPreviousMonth {
-			return apperror.InvalidField(fmt.Sprintf("additions.%d.kind", index), api.FieldErrorCodeInvalid)
-		}
-		e.Additions[index] = Addition{
-			Kind: line.Kind, Label: textinput.CleanLine(line.Label), Amount: money.RoundHalfUp(line.Amount), Date: line.Date,
+	e.Additions = nil
+	for _, line := range lines {
+		if line.Kind != api.AdditionKindPreviousMonth {
+			e.Additions = append(e.Additions, Addition{
+				Kind: line.Kind, Label: textinput.CleanLine(line.Label), Amount: money.RoundHalfUp(line.Amount), Date: line.Date,
+			})
 		}
 	}
-	return nil
 }
 
 // replaceDeductions keeps the deductions when lines is nil.
@@ -143,13 +143,16 @@ func (e *Edits) replaceDeductions(lines []api.OneOffDeduction) error {
 	if lines == nil {
 		return nil
 	}
-	e.Deductions = make([]Deduction, len(lines))
+	e.Deductions = nil
 	for index, line := range lines {
+		if line.Kind != nil && *line.Kind != api.DeductionKindOneOff {
+			continue
+		}
 		label := textinput.CleanLine(line.Label)
 		if label == "" {
 			return apperror.InvalidField(fmt.Sprintf("otherDeductions.%d.label", index), api.FieldErrorCodeRequired)
 		}
-		e.Deductions[index] = Deduction{Kind: api.DeductionKindOneOff, Label: label, Amount: money.RoundHalfUp(line.Amount)}
+		e.Deductions = append(e.Deductions, Deduction{Kind: api.DeductionKindOneOff, Label: label, Amount: money.RoundHalfUp(line.Amount)})
 	}
 	return nil
 }

@@ -48,8 +48,7 @@ func TestRunShowsThePreviousMonthsNet(t *testing.T) {
 func TestRowEditChangesTheSlipAndTheRunTotal(t *testing.T) {
 	f := newFixture(t)
 	slip := f.editSlip(f.draftSlip("2026-06", f.addMember()), JSON{
-		"arrears":         1_000 * rupee,
-		"additions":       []JSON{{"kind": "bonus", "label": " Diwali  bonus ", "amount": 2_000*rupee + 50}},
+		"additions":       []JSON{{"kind": "bonus", "label": " Diwali  bonus ", "amount": 2_000*rupee + 50}, {"kind": "arrear", "label": "", "amount": 1_000 * rupee}},
 		"otherDeductions": []JSON{{"label": "Uniform", "amount": 300 * rupee}},
 	})
 
@@ -68,6 +67,15 @@ func TestRowEditKeepsOmittedValuesAndClearsEmptyLists(t *testing.T) {
 	assert.Empty(t, slip.OtherDeductions)
 }
 
+func TestCalculatedLinesSentBackAreNotDeductedTwice(t *testing.T) {
+	f := newFixture(t)
+	memberID := f.addMember()
+	f.addAdvance(memberID)
+	slip := f.draftSlip("2026-06", memberID)
+
+	assert.Equal(t, slip, f.editSlip(slip, JSON{"otherDeductions": slip.OtherDeductions}))
+}
+
 func TestRowEditRefusesInvalidValues(t *testing.T) {
 	f := newFixture(t)
 	path := getSlipPath(f.draftSlip("2026-06", f.addMember()))
@@ -75,6 +83,7 @@ func TestRowEditRefusesInvalidValues(t *testing.T) {
 	f.owner.Patch(path, JSON{"payableDays": 20}).RequireFieldError("overrideReason", api.FieldErrorCodeRequired)
 	f.owner.Patch(path, JSON{"payableDays": 31, "overrideReason": "Typo"}).RequireFieldError("payableDays", api.FieldErrorCodeOutOfRange)
 	f.owner.Patch(path, JSON{"payableDays": 20.3, "overrideReason": "Typo"}).RequireError(api.ErrorCodeValidationFailed)
+	f.owner.Patch(path, JSON{"arrears": rupee, "additions": []JSON{}}).RequireFieldError("arrears", api.FieldErrorCodeInvalid)
 	f.owner.Patch(path, JSON{"arrears": -1}).RequireError(api.ErrorCodeValidationFailed)
 	f.owner.Patch(path, JSON{"otherDeductions": []JSON{{"label": " ", "amount": rupee}}}).
 		RequireFieldError("otherDeductions.0.label", api.FieldErrorCodeRequired)

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"kaamkaaj/internal/civil"
+	"kaamkaaj/internal/member"
 	"kaamkaaj/internal/money"
 	"kaamkaaj/internal/statutory"
 )
@@ -70,6 +71,13 @@ func EstimateTDS(input *Input, currentPay int64, history TaxHistory, hasPAN bool
 	annualTax := statutory.EstimateTDS(tdsInput).AnnualTax
 	tdsInput.DeductedSoFar = deducted + money.DivideHalfUp(annualTax*assumedMonthCount, employedMonthCount)
 	return statutory.EstimateTDS(tdsInput).MonthlyTDS
+}
+
+// isTaxable reports whether a whole year on salary would owe income tax.
+func (i *Input) isTaxable(salary member.SalaryStructure) bool {
+	const monthsPerYear = 12
+	annualSalary := salary.GetMonthlyGross() * monthsPerYear
+	return statutory.EstimateTDS(statutory.TDSInput{Month: i.Month, ProjectedAnnualSalary: annualSalary}).AnnualTax > 0
 }
 
 // prorate returns the share of monthlyRate for the member's employed days in month.

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Member, PayrollFix, ReviewGroup, ReviewItem, ReviewKind } from '@/store/api';
+import type { PayrollFix, ReviewGroup, ReviewItem, ReviewKind } from '@/store/api';
 import type { TestOptions } from '@/testing/createTestStore';
 import { createPayrollRun, createRunSlip } from '@/testing/payrollFixtures';
 import { PREVIOUS_SCREEN_TEXT, renderScreen } from '@/testing/render';
