@@ -67,14 +67,3 @@ func (p *Pay) recoverAdvances(input *Input, settings Settings) {
 		p.AdvanceBalance += advance.getBalance() - recovery
 	}
 }
-
-// sumAdvanceRecoveries returns what the slip deducts for advances.
-func (p *Pay) sumAdvanceRecoveries() int64 {
-	var sum int64
-	for _, deduction := range p.OtherDeductions {
-		if deduction.Kind == api.DeductionKindAdvance {
-			sum += deduction.Amount
-		}
-	}
-	return sum
-}

@@ -6,6 +6,10 @@ import (
 	"github.com/google/uuid"
 )
 
+const advanceRecoveryColumn = `(
+	SELECT coalesce(sum((line -> 'amount')::bigint), 0) FROM jsonb_array_elements(pay -> 'otherDeductions') AS line
+	WHERE line ->> 'kind' = 'advance') AS advance_recovery`
+
 // previousMonthEntry compares one member's slip of the previous month with what the current data would have paid.
 type previousMonthEntry struct {
 	memberName string
@@ -22,17 +26,23 @@ func (s *Service) compareWithPreviousMonth(ctx context.Context, run *Run, member
 	if err != nil || previousRun == nil {
 		return nil, err
 	}
-	slips, err := s.loadSlipsByMember(ctx, previousRun, memberIDs)
+	var slips []struct {
+		MemberID             uuid.UUID
+		Name                 string
+		Net, AdvanceRecovery int64
+	}
+	err = s.queryMembers(ctx, run.CompanyID, memberIDs).Model(&Payslip{}).Where("run_id = ?", previousRun.ID).
+		Select("member_id, name, net, " + advanceRecoveryColumn).Scan(&slips).Error
 	if err != nil {
 		return nil, err
 	}
 	entries := make(map[uuid.UUID]previousMonthEntry, len(slips))
-	for memberID, slip := range slips {
-		entry := previousMonthEntry{memberName: slip.Employee.Name, net: slip.Pay.Net}
+	for _, slip := range slips {
+		entry := previousMonthEntry{memberName: slip.Name, net: slip.Net}
 		if previousRun.IsFinalised() {
-			entry.difference = -(slip.Pay.Net + slip.Pay.sumAdvanceRecoveries())
+			entry.difference = -(slip.Net + slip.AdvanceRecovery)
 		}
-		entries[memberID] = entry
+		entries[slip.MemberID] = entry
 	}
 	if !previousRun.IsFinalised() {
 		return entries, nil

@@ -97,7 +97,12 @@ export function useReviewItem(kind: ListedReviewKind, item: ReviewItem) {
             amount,
           }),
           open: () => (item.panMissing ? openForm('bank') : navigation.navigate('OpeningFigures')),
-          fixes: [{ action: 'updateTds', label: t('review.fixes.updateTds', { amount }) }],
+          fixes: [
+            {
+              action: 'updateTds',
+              label: t(paise > 0 ? 'review.fixes.updateTds' : 'review.fixes.stopTds', { amount }),
+            },
+          ],
         };
       case 'previousMonthDifference':
         return {

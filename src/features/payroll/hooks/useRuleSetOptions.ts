@@ -15,6 +15,6 @@ export function useRuleSetOptions(caps: PfWageCaps, comparison?: RuleSetComparis
       const { net, employerContributions } = comparison[ruleSet];
       lines.push(t('rules.outcome', { net: formatMoney(net), employer: formatMoney(employerContributions) }));
     }
-    return { value: ruleSet, label: t(`ruleSets.${ruleSet}.label`), description: lines.join('\n') };
+    return { value: ruleSet, label: t(`ruleSets.${ruleSet}.label`), description: lines.join('\n\n') };
   });
 }

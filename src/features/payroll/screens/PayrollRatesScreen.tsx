@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
@@ -23,7 +24,6 @@ import {
 } from '@/store/api';
 
 import { ContributionSections } from '../components/ContributionSections';
-import { LoadedForm } from '../components/LoadedForm';
 import { ProfessionalTaxSection } from '../components/ProfessionalTaxSection';
 import { getLaterMonth } from '../getLaterMonth';
 import { createRatesSchema, getRatesDefaults, toSettingsInput } from '../ratesForm';
@@ -36,9 +36,9 @@ export default function PayrollRatesScreen() {
   });
 
   return (
-    <LoadedForm title={t('rates.title')} query={query}>
+    <RecordLoader title={t('rates.title')} query={query} record={query.currentData}>
       {({ rules, history }) => <RatesEditor rules={rules} history={history.items} />}
-    </LoadedForm>
+    </RecordLoader>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { showToast } from '@/shared/components/toast';
@@ -10,7 +11,6 @@ import { useAppForm } from '@/shared/forms/useAppForm';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useGetPayslipQuery, useUpdatePayslipMutation, type Payslip } from '@/store/api';
 
-import { LoadedForm } from '../components/LoadedForm';
 import { AdditionLines, DeductionLines } from '../components/RowLines';
 import { RowOverrides } from '../components/RowOverrides';
 import { RowSummary } from '../components/RowSummary';
@@ -36,9 +36,9 @@ export default function PayrollRowScreen({ route }: ScreenProps<'PayrollRow'>) {
   }
 
   return (
-    <LoadedForm title={t('row.title')} query={query}>
+    <RecordLoader title={t('row.title')} query={query} record={query.currentData}>
       {renderRow}
-    </LoadedForm>
+    </RecordLoader>
   );
 }
 

@@ -64,8 +64,8 @@ test('shows both totals where the rule sets differ, and saves the choice', async
   fireEvent.press(screen.getByRole('button', { name: 'Next' }));
 
   expect(await screen.findByRole('radio', { name: /recommended/ })).toBeChecked();
-  expect(screen.getByText(/takes home ₹27,450, and you add ₹3,150/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByText(/takes home ₹28,200/));
+  expect(screen.getByText(/take-home: ₹27,450\s+Your PF and ESI share: ₹3,150/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText(/take-home: ₹28,200/));
   expect(await saveRules(server)).toMatchObject({ ruleSet: 'basicPay', pfRegistered: true });
 });
 

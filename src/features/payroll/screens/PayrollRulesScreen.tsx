@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { Notice } from '@/shared/components/Notice';
 import { QueryState } from '@/shared/components/QueryState';
 import { CardSkeleton } from '@/shared/components/Skeleton';
@@ -22,16 +23,17 @@ import {
   type RuleSet,
 } from '@/store/api';
 
-import { LoadedForm } from '../components/LoadedForm';
 import { getLaterMonth } from '../getLaterMonth';
 import { useRuleSetOptions } from '../hooks/useRuleSetOptions';
 
 export default function PayrollRulesScreen() {
   const { t } = useTranslation('payroll');
+  const query = useGetPayrollRulesQuery({});
+
   return (
-    <LoadedForm title={t('rules.title')} query={useGetPayrollRulesQuery({})}>
+    <RecordLoader title={t('rules.title')} query={query} record={query.currentData}>
       {(rules) => <RulesForm rules={rules} />}
-    </LoadedForm>
+    </RecordLoader>
   );
 }
 

@@ -208,6 +208,7 @@ export default {
       markAbsent: 'गैरहाज़िर करें',
       swapDay: '{{date}} की गैरहाज़िरी से बदलें',
       payExtraDay: '{{amount}} जोड़ें',
+      stopTds: 'TDS बंद करें',
       updateTds: 'हर महीने {{amount}} काटें',
       addArrear: 'बकाया में दें',
       deduct: 'अभी काटें',
@@ -260,7 +261,7 @@ export default {
     taxHint: 'वेतन पर आपके राज्य का छोटा टैक्स।',
     slabsNeeded: 'आपके राज्य के स्लैब हमारे पास नहीं हैं। इन्हें वेतन की दरों में भरें, वरना कुछ नहीं कटेगा।',
     ruleSetQuestion: 'PF और ESI का हिसाब कैसे हो?',
-    outcome: 'हर महीने टीम के हाथ में {{net}} आएँगे, और PF व ESI में आप {{employer}} देंगे।',
+    outcome: 'हर महीने टीम के हाथ में: {{net}}\nPF और ESI में आपका हिस्सा: {{employer}}',
     save: 'नियम सेव करें',
     saved: 'वेतन के नियम सेव हो गए',
   },
@@ -273,7 +274,7 @@ export default {
     basicPay: {
       name: 'बेसिक वेतन',
       label: 'बेसिक वेतन (पुराने नियम)',
-      description: 'सिर्फ़ बेसिक वेतन पर PF, {{cap}} तक, और कुल वेतन पर ESI।',
+      description: 'सिर्फ़ बेसिक वेतन पर PF, {{cap}} तक, और ESI कुल वेतन पर।',
     },
   },
   rates: {
