@@ -45,7 +45,7 @@ export function ColumnStep({ report, status, onMatch, onContinue, onBack }: Colu
         <Notice
           tone="warning"
           title={t('import.missingColumns', { labels: missingLabels.join(', ') })}
-          message={t('import.columnsHint')}
+          message={t('import.missingColumnsHint')}
         />
       ) : (
         <Notice message={t('import.columnsHint')} />

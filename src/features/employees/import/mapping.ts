@@ -15,9 +15,10 @@ export function formatMapping(columns: ImportColumn[]): string {
 
 /** Returns the required fields that no column is matched to. */
 export function listMissingFields({ fields, columns }: MemberImport): ImportField[] {
-  return fields.filter(
-    ({ field, required }) => required && !columns.some((column) => column.field === field),
-  );
+  const isMatched = (field: string) => columns.some((column) => column.field === field);
+  // Rows with manual attendance need no mobile number.
+  const isOptional = (field: string) => field === 'mobile' && isMatched('attendanceMode');
+  return fields.filter(({ field, required }) => required && !isMatched(field) && !isOptional(field));
 }
 
 export function getFieldLabel(fields: ImportField[], field: string): string | undefined {

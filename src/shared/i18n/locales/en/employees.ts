@@ -219,6 +219,7 @@ export default {
     column: 'Column {{letter}}',
     leftOut: 'Leave out',
     missingColumns: 'Which column holds these? {{labels}}',
+    missingColumnsHint: 'Tap the column below. If your sheet has none, add it and choose the file again.',
     review: 'Check the list',
     ready: 'Ready',
     invalid: 'Cannot be added',

@@ -223,6 +223,7 @@ export default {
     column: 'कॉलम {{letter}}',
     leftOut: 'छोड़ दें',
     missingColumns: 'ये किस कॉलम में हैं? {{labels}}',
+    missingColumnsHint: 'नीचे उस कॉलम पर टैप करें। शीट में वह कॉलम न हो, तो उसे जोड़कर फ़ाइल फिर से चुनें।',
     review: 'सूची जाँचें',
     ready: 'तैयार',
     invalid: 'नहीं जुड़ सकते',
