@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { makeStyles } from '@/shared/theme/makeStyles';
@@ -17,17 +18,30 @@ interface TabStripProps<Value> {
 /** Underlined tabs that scroll horizontally when they exceed the width. */
 export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Value>) {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  // Starting at the previous tab keeps both neighbours of the selected one in view.
+  const scrollOffset = tabOffsets[selectedIndex - 1] ?? 0;
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
+    <ScrollView ref={scrollView} horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
       <View role="tablist" style={styles.list}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
+        {options.map((option, index) => {
+          const isSelected = index === selectedIndex;
           return (
             <Touchable
               key={String(option.value)}
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => ({ ...offsets, [index]: layout.x }))
+              }
               style={[styles.tab, isSelected && styles.selected]}
             >
               <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textSecondary'}>

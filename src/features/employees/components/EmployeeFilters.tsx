@@ -6,6 +6,7 @@ import { FilterChips } from '@/shared/components/FilterChips';
 import type { Option } from '@/shared/components/option';
 import { OptionSheet } from '@/shared/components/OptionSheet';
 import { Row } from '@/shared/components/Stack';
+import { useIsWide } from '@/shared/theme/useIsWide';
 import type { FilterCount, GetMemberCountsApiArg, MemberCounts } from '@/store/api';
 
 export type EmployeeFilter = Omit<GetMemberCountsApiArg, 'search'>;
@@ -22,6 +23,7 @@ interface EmployeeFiltersProps {
 
 export function EmployeeFilters({ filter, counts, onChange }: EmployeeFiltersProps) {
   const { t } = useTranslation(['employees', 'common']);
+  const isWide = useIsWide();
   const departments = (counts?.departments ?? []).map(({ value }) => value).filter(Boolean);
 
   /** Lists "All" and then `values`, each with its member count. */
@@ -44,6 +46,25 @@ export function EmployeeFilters({ filter, counts, onChange }: EmployeeFiltersPro
     ];
   }
 
+  const sheetFilters = (
+    <Row wrap gap="sm">
+      {(departments.length > 0 || filter.department !== undefined) && (
+        <SheetFilter
+          label={t('fields.department')}
+          options={listOptions(departments, (department) => department, counts?.departments)}
+          value={filter.department}
+          onChange={(department) => onChange({ ...filter, department })}
+        />
+      )}
+      <SheetFilter
+        label={t('fields.appRole')}
+        options={listOptions(ROLES, (role) => t(`common:roles.${role}`), counts?.appRoles)}
+        value={filter.appRole}
+        onChange={(appRole) => onChange({ ...filter, appRole })}
+      />
+    </Row>
+  );
+
   return (
     <>
       <FilterChips
@@ -51,23 +72,10 @@ export function EmployeeFilters({ filter, counts, onChange }: EmployeeFiltersPro
         options={listOptions(STATUSES, (status) => t(`statuses.${status}`), counts?.statuses)}
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
-      />
-      <Row wrap gap="sm">
-        {(departments.length > 0 || filter.department !== undefined) && (
-          <SheetFilter
-            label={t('fields.department')}
-            options={listOptions(departments, (department) => department, counts?.departments)}
-            value={filter.department}
-            onChange={(department) => onChange({ ...filter, department })}
-          />
-        )}
-        <SheetFilter
-          label={t('fields.appRole')}
-          options={listOptions(ROLES, (role) => t(`common:roles.${role}`), counts?.appRoles)}
-          value={filter.appRole}
-          onChange={(appRole) => onChange({ ...filter, appRole })}
-        />
-      </Row>
+      >
+        {isWide && sheetFilters}
+      </FilterChips>
+      {!isWide && sheetFilters}
     </>
   );
 }

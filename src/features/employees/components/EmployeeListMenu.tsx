@@ -24,7 +24,7 @@ export function EmployeeListMenu() {
   return (
     <>
       <IconButton
-        icon="swap-vertical-outline"
+        icon="ellipsis-horizontal"
         variant="onHeader"
         label={t('list.menu')}
         disabled={isDownloading}

@@ -24,7 +24,7 @@ import { TakeHomePreview } from './TakeHomePreview';
 interface SalaryFieldsProps {
   member: Member | undefined;
   rules: PayrollRules;
-  /** Adds the components and the PF switch. */
+  /** Adds the components and the TDS field. */
   showSplit: boolean;
 }
 
@@ -89,7 +89,7 @@ export function SalaryFields({ member, rules, showSplit }: SalaryFieldsProps) {
               isStale={isFetching || request !== debouncedRequest}
             />
           ))}
-        {hasAmount && showSplit && rules.settings.pfRegistered && (
+        {hasAmount && rules.settings.pfRegistered && (
           <SwitchField control={control} name="salary.pfOptIn" label={t('salary.pfOptIn')} />
         )}
         {hasAmount && showTds && (

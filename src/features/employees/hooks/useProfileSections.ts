@@ -44,7 +44,7 @@ export function useProfileSections({
     const findShift = (id: string) => shifts.items.find((shift) => shift.id === id);
     const shift = findShift(shiftId);
     if (!shift) return '';
-    if (!upcomingShift) return `${shift.name} · ${formatTimeRange(shift.start, shift.end)}`;
+    if (!upcomingShift) return `${shift.name}\n${formatTimeRange(shift.start, shift.end)}`;
     return t('detail.upcomingShift', {
       current: shift.name,
       next: findShift(upcomingShift.shiftId)?.name,

@@ -1,7 +1,7 @@
 export default {
   title: 'कर्मचारी',
   statuses: {
-    active: 'चालू',
+    active: 'सक्रिय',
     invited: 'न्योता भेजा',
     inactive: 'छोड़ चुके',
     leaving: 'छोड़ रहे हैं',
