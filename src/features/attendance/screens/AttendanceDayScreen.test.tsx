@@ -156,7 +156,7 @@ test('HR approves a pending request from the log', async () => {
 
   await pressButton('Approve');
 
-  await screen.findByText(/approved/);
+  await screen.findByText(/Ravi Kumar.*approved/);
   expect(server.getRequests(route)[0]?.body).toEqual({ status: 'approved' });
 });
 
