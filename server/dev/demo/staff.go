@@ -73,7 +73,7 @@ func buildMemberInput(index int, start, today civil.Date) api.MemberInput {
 	gross := person.monthlyRupees * money.Rupee
 	input := api.MemberInput{
 		Name: &person.name, Department: &person.department, Designation: &person.designation, Gender: &person.gender,
-		Doj:        new(start.AddDays(-40 - 47*index)),
+		Doj:        new(start.AddDays(-370 - 47*index)),
 		Dob:        new(getBirthDate(index, today).String()),
 		Uan:        new(fmt.Sprintf("1000000000%02d", index+1)),
 		EsiNo:      new(fmt.Sprintf("31000000%02d", index+1)),
