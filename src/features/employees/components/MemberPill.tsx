@@ -10,11 +10,9 @@ export function MemberPill({ member }: { member: Member }) {
   if (member.status === 'inactive') return <Pill label={t('statuses.inactive')} tone="neutral" />;
   if (member.lastWorkingDay) return <Pill label={t('statuses.leaving')} tone="danger" />;
   if (member.status === 'invited') {
-    return member.mobile || member.email ? (
-      <Pill label={t('statuses.invited')} tone="warning" />
-    ) : (
-      <Pill label={t('statuses.manual')} tone="neutral" />
-    );
+    if (!member.mobile && !member.email) return <Pill label={t('statuses.manual')} tone="neutral" />;
+    const isInvited = member.inviteStatus === 'sent' || member.inviteStatus === 'queued';
+    return <Pill label={t(isInvited ? 'statuses.invited' : 'statuses.notInvited')} tone="warning" />;
   }
   if (member.appRole !== 'employee')
     return <Pill label={t(`common:roles.${member.appRole}`)} tone="primary" />;

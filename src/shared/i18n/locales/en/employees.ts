@@ -1,6 +1,13 @@
 export default {
   title: 'Employees',
-  statuses: { active: 'Active', invited: 'Invited', inactive: 'Left', leaving: 'Leaving', manual: 'No app' },
+  statuses: {
+    active: 'Active',
+    invited: 'Invited',
+    inactive: 'Left',
+    leaving: 'Leaving',
+    manual: 'No app',
+    notInvited: 'Not invited',
+  },
   genders: { unspecified: 'Not given', female: 'Female', male: 'Male', other: 'Other' },
   paymentModes: { bank: 'Bank', upi: 'UPI', cash: 'Cash' },
   attendanceModes: { punch: 'Punches in the app', manual: 'Marked by the owner or HR' },
