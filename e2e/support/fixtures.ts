@@ -6,7 +6,7 @@ import { ApiClient, createMobile, OFFICE_COORDINATES } from './apiClient';
 import { startTestServer } from './testServer';
 
 interface WorkerFixtures {
-  /** Seeds the demo company. Set it for a whole file with `test.use`. */
+  /** Seeds the demo company and freezes the server at DEMO_TIME. Set it for a whole file with `test.use`. */
   hasDemoCompany: boolean;
   serverUrl: string;
 }

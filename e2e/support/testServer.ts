@@ -6,6 +6,9 @@ import { ROOT_DIRECTORY, startDevServer } from '../../scripts/commands';
 
 export const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/e2e');
 
+/** A server with the demo company is frozen at this weekday morning, so that its data is the same in every run. */
+export const DEMO_TIME = '2026-09-17T10:40:00+05:30';
+
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/kaamkaaj';
 
 /** A database on the server of DATABASE_URL. Its name differs between checkouts and between workers. */
@@ -20,7 +23,7 @@ function getDatabaseUrl(workerIndex: number): string {
 export async function startTestServer(workerIndex: number, hasDemoCompany: boolean) {
   const port = process.env.E2E_PORT ? Number(process.env.E2E_PORT) + workerIndex : 0;
   const server = await startDevServer({
-    args: ['-reset', `-seed=${hasDemoCompany}`, '-web', WEB_DIRECTORY],
+    args: ['-reset', hasDemoCompany ? `-now=${DEMO_TIME}` : '-seed=false', '-web', WEB_DIRECTORY],
     // An empty REDIS_URL gives the server an in-memory Redis, so that workers share no job queue.
     env: { ...process.env, PORT: String(port), DATABASE_URL: getDatabaseUrl(workerIndex), REDIS_URL: '' },
   });

@@ -12,6 +12,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/redis/go-redis/v9"
@@ -29,6 +30,7 @@ var (
 	shouldReset  = flag.Bool("reset", false, "drop the database first")
 	isCheckOnly  = flag.Bool("check", false, "only check that PostgreSQL accepts DATABASE_URL")
 	webDirectory = flag.String("web", "", "directory of an exported web build to serve")
+	frozenTime   = flag.String("now", "", "RFC 3339 instant at which to freeze the business time")
 )
 
 func main() {
@@ -52,6 +54,13 @@ func run(ctx context.Context) error {
 	}
 	logger := slog.New(slog.NewTextHandler(os.Stdout, nil))
 	environment := &fake.Environment{Outbox: fake.Outbox{Logger: logger}}
+	if *frozenTime != "" {
+		instant, err := time.Parse(time.RFC3339, *frozenTime)
+		if err != nil {
+			return fmt.Errorf("-now: %w", err)
+		}
+		environment.Clock.Freeze(instant)
+	}
 	db, err := prepareDatabase(ctx, databaseURL, environment)
 	if err != nil {
 		return err

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/shared/theme/makeStyles';
@@ -8,6 +8,7 @@ import { radii, spacing } from '@/shared/theme/tokens';
 import { useIsWide } from '@/shared/theme/useIsWide';
 
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -30,14 +31,7 @@ export function BottomSheet({ visible, title, subtitle, onClose, footer, childre
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }, isWide && styles.centred]}
@@ -63,7 +57,7 @@ export function BottomSheet({ visible, title, subtitle, onClose, footer, childre
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

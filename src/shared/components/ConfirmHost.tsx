@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { makeStyles } from '@/shared/theme/makeStyles';
@@ -9,6 +9,7 @@ import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
 import { Button } from './Button';
 import { registerConfirmHost, type ConfirmRequest } from './confirm';
 import { IconTile } from './IconTile';
+import { ModalLayer } from './ModalLayer';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -64,15 +65,9 @@ export function ConfirmHost() {
   // iOS cannot present a Modal from the root while a modal sheet is open, so the dialog gets its own window.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={request.title}
-      onRequestClose={() => answer(false)}
-    >
+    <ModalLayer aria-label={request.title} onRequestClose={() => answer(false)}>
       {dialog}
-    </Modal>
+    </ModalLayer>
   );
 }
 
