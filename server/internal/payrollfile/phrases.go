@@ -25,7 +25,7 @@ var (
 	phraseEmployeeDetails = phrase{"Employee", "कर्मचारी"}
 	phrasePayDetails      = phrase{"Payment and accounts", "भुगतान और खाते"}
 	phraseAttendance      = phrase{"Attendance", "हाज़िरी"}
-	phraseUnpaidDates     = phrase{"Unpaid dates", "बिना वेतन की तारीख़ें"}
+	phraseUnpaidDates     = phrase{"Unpaid dates", "बिना वेतन की तारीखें"}
 	phraseEarnings        = phrase{"Earnings", "कमाई"}
 	phraseAdditions       = phrase{"Added this month", "इस महीने जोड़ा गया"}
 	phraseDeductions      = phrase{"Deductions", "कटौती"}
@@ -43,12 +43,12 @@ var (
 	phraseRelativeName   = phrase{"Parent or spouse", "माता/पिता/जीवनसाथी"}
 	phraseDesignation    = phrase{"Designation", "पद"}
 	phraseDepartment     = phrase{"Department", "विभाग"}
-	phraseJoinedOn       = phrase{"Date of joining", "जॉइनिंग की तारीख़"}
-	phraseLastWorkingDay = phrase{"Last working day", "काम का आख़िरी दिन"}
+	phraseJoinedOn       = phrase{"Date of joining", "जुड़ने की तारीख"}
+	phraseLastWorkingDay = phrase{"Last working day", "काम का आखिरी दिन"}
 	phraseWagePeriod     = phrase{"Wage period", "वेतन अवधि"}
 	phraseDateRange      = phrase{"%s to %s", "%s से %s"}
-	phraseIssuedOn       = phrase{"Date of issue", "जारी करने की तारीख़"}
-	phrasePaidOn         = phrase{"Paid on", "भुगतान की तारीख़"}
+	phraseIssuedOn       = phrase{"Date of issue", "जारी करने की तारीख"}
+	phrasePaidOn         = phrase{"Paid on", "भुगतान की तारीख"}
 	phrasePaymentMode    = phrase{"Payment mode", "भुगतान का तरीका"}
 	phraseBankAccount    = phrase{"Bank account", "बैंक खाता"}
 	phraseIFSC           = phrase{"IFSC", "IFSC"}
@@ -62,7 +62,7 @@ var (
 	phraseWorkedDays     = phrase{"Present", "हाज़िर दिन"}
 	phrasePaidLeave      = phrase{"Paid leave", "वेतन सहित छुट्टी"}
 	phraseWeekOffs       = phrase{"Week-offs", "साप्ताहिक छुट्टी"}
-	phraseHolidays       = phrase{"Holidays", "अवकाश"}
+	phraseHolidays       = phrase{"Holidays", "त्योहार की छुट्टियाँ"}
 	phraseOtherPaidDays  = phrase{"Other paid", "अन्य दिन"}
 	phraseHalfDayOf      = phrase{"%s, half day", "%s, आधा दिन"}
 	phraseRegister       = phrase{"Salary register %s", "वेतन रजिस्टर %s"}

@@ -39,7 +39,7 @@ test('offers a manager to post', async () => {
 test('does not offer an employee to post', async () => {
   renderList(createPage([]), { role: 'employee', language: 'hi' });
 
-  expect(await screen.findByText('आपकी कंपनी की ख़बरें यहाँ दिखेंगी।')).toBeOnTheScreen();
+  expect(await screen.findByText('आपकी कंपनी की खबरें यहाँ दिखेंगी।')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'नई सूचना' })).toBeNull();
 });
 

@@ -1,5 +1,5 @@
 export default {
-  ratings: { stars1: 'बहुत ख़राब', stars2: 'ठीक नहीं', stars3: 'ठीक-ठाक', stars4: 'अच्छा', stars5: 'बहुत बढ़िया' },
+  ratings: { stars1: 'बहुत खराब', stars2: 'ठीक नहीं', stars3: 'ठीक-ठाक', stars4: 'अच्छा', stars5: 'बहुत बढ़िया' },
   ratingLabel: '5 में से {{rating}}',
   send: {
     title: 'अपनी राय भेजें',
@@ -11,7 +11,7 @@ export default {
     anonymousLabel: 'मेरे नाम के बिना भेजें',
     anonymousHint: 'आपका नाम और समय सेव नहीं होता, इसलिए कोई इन्हें देख नहीं सकता।',
     namedNotice: 'मालिक और HR इसे आपके नाम के साथ देखेंगे।',
-    anonymousNotice: 'मालिक और HR को सिर्फ़ स्टार, आपकी बात और तारीख़ दिखेगी।',
+    anonymousNotice: 'मालिक और HR को सिर्फ़ स्टार, आपकी बात और तारीख दिखेगी।',
     submit: 'भेजें',
     submitAnonymously: 'बिना नाम के भेजें',
     sent: 'धन्यवाद। आपकी राय भेज दी गई।',

@@ -1,7 +1,7 @@
 export default {
   greetings: { morning: 'सुप्रभात', afternoon: 'नमस्ते', evening: 'नमस्ते' },
   myProfile: 'मेरी प्रोफ़ाइल',
-  announcements: 'घोषणाएँ',
+  announcements: 'सूचनाएँ',
   noPunch: { title: 'आज पंच करने की ज़रूरत नहीं', message: 'इस महीने की अपनी हाज़िरी देखें' },
   quickActions: {
     LeaveApply: 'छुट्टी माँगें',
@@ -9,7 +9,7 @@ export default {
     SendFeedback: 'राय भेजें',
     EmployeeForm: 'कर्मचारी जोड़ें',
     MarkTeam: 'हाज़िरी लगाएँ',
-    AnnouncementForm: 'घोषणा करें',
+    AnnouncementForm: 'सूचना भेजें',
   },
   today: {
     title: 'आज',
@@ -31,7 +31,7 @@ export default {
   },
   payroll: {
     title: '{{month}} का वेतन',
-    payday: 'वेतन का दिन {{date}}',
+    payday: 'वेतन की तारीख {{date}}',
     draftReady: 'ड्राफ़्ट जाँचने के लिए तैयार है',
     due: 'बाकी',
   },
@@ -45,7 +45,7 @@ export default {
       workingHours: { title: 'काम का समय', hint: 'आपका समय और बंद का दिन' },
       staff: { title: 'अपने कर्मचारी जोड़ें', hint: 'एक-एक करके या Excel से' },
       leave: { title: 'साल की छुट्टियाँ', hint: 'कैज़ुअल और बीमारी की छुट्टी के दिन' },
-      holidays: { title: 'अवकाश जोड़ें', hint: 'त्योहार और राष्ट्रीय अवकाश' },
+      holidays: { title: 'त्योहार की छुट्टियाँ जोड़ें', hint: 'त्योहार और राष्ट्रीय छुट्टियाँ' },
       payrollRules: { title: 'आपके वेतन के नियम', hint: 'PF, ESI और प्रोफ़ेशनल टैक्स' },
     },
   },

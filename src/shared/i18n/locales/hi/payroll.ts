@@ -2,7 +2,7 @@ export default {
   runs: {
     title: 'वेतन',
     next: 'अगला वेतन',
-    payday: 'वेतन का दिन {{date}}',
+    payday: 'वेतन की तारीख {{date}}',
     daysLeft_one: '{{count}} दिन बाकी',
     daysLeft_other: '{{count}} दिन बाकी',
     daysLate_one: '{{count}} दिन की देरी',
@@ -143,7 +143,7 @@ export default {
       },
       noWork: {
         title: 'पूरे महीने काम नहीं किया',
-        hint: 'फिर भी साप्ताहिक और बाकी छुट्टियों का वेतन बन रहा है',
+        hint: 'फिर भी हफ़्ते और त्योहार की छुट्टियों का वेतन बन रहा है',
       },
       shortDay: {
         title: 'एक घंटे से कम के दिन',
