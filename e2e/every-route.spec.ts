@@ -26,7 +26,10 @@ async function findViolations(page: Page, ruleIds?: string[]): Promise<string[]>
 }
 
 for (const sample of listSamples()) {
-  test(`${sample.name} is accessible, fits 320 wide in Hindi and logs no error`, async ({ page, serverUrl }) => {
+  test(`${sample.name} is accessible, fits 320 wide in Hindi and logs no error`, async ({
+    page,
+    serverUrl,
+  }) => {
     const consoleErrors: string[] = [];
     page.on('console', (message) => {
       if (message.type() === 'error') consoleErrors.push(`${message.text()} ${message.location().url}`);

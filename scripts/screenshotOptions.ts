@@ -5,7 +5,11 @@ const STATES = ['filled', 'empty', 'loading', 'error', 'offline'] as const;
 export type ScreenState = (typeof STATES)[number];
 
 /** Parses a comma-separated list of `choices`. An absent option selects them all. */
-function parseChoices<Choice extends string>(name: string, choices: readonly Choice[], text?: string): Choice[] {
+function parseChoices<Choice extends string>(
+  name: string,
+  choices: readonly Choice[],
+  text?: string,
+): Choice[] {
   return (text?.split(',') ?? choices).map((value) => {
     const choice = choices.find((candidate) => candidate === value);
     if (!choice) throw new Error(`--${name} must be among ${choices.join(', ')}, but has "${value}"`);
