@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { contentStyles, ScreenFrame, useContentBottomPadding, type ScreenFramePr
 import { Spinner } from './Spinner';
 import { TableHeader, TableRow, type TableColumn } from './Table';
 import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 export interface ListQueryResult<Item> extends QueryResult<{ items: readonly Item[] }> {
   /** Requests the next page, if there is one. */
@@ -78,7 +78,7 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame {...frame}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getKey}
         renderItem={renderRow}
