@@ -1,6 +1,6 @@
 const fs = require('node:fs/promises');
 const path = require('node:path');
-const { withDangerousMod } = require('expo/config-plugins');
+const { withAppDelegate, withDangerousMod } = require('expo/config-plugins');
 
 const BRAND_COLOR = '#05264A';
 const ICON_COLOR = '#2164B6';
@@ -8,6 +8,32 @@ const LOCATION_PROMPTS = {
   en: 'Kaamkaaj reads your location when you punch, to check that you are at your workplace, and when you set an office on the map.',
   hi: 'कामकाज हाज़िरी लगाते समय यह देखने के लिए कि आप काम की जगह पर हैं, और नक्शे पर ऑफ़िस चुनते समय आपकी लोकेशन लेता है।',
 };
+// expo-location links Core Motion, and App Store Connect rejects such a binary without this text.
+const MOTION_PROMPTS = {
+  en: 'Kaamkaaj does not read your motion or fitness activity.',
+  hi: 'कामकाज आपके चलने-फिरने या फ़िटनेस की जानकारी नहीं लेता।',
+};
+
+const getIosPrompts = (language) => ({
+  NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS[language],
+  NSMotionUsageDescription: MOTION_PROMPTS[language],
+});
+
+const LAUNCH_STATEMENT = 'let delegate = ReactNativeDelegate()';
+const BACKUP_EXCLUSION = `var backupValues = URLResourceValues()
+    backupValues.isExcludedFromBackup = true
+    var documentsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    try? documentsUrl.setResourceValues(backupValues)`;
+
+/** Excludes the Documents directory, where MMKV keeps the punch queue and Home, from iOS backups. */
+const withoutIosBackup = (config) =>
+  withAppDelegate(config, (modConfig) => {
+    const { contents } = modConfig.modResults;
+    if (contents.includes(BACKUP_EXCLUSION)) return modConfig;
+    if (!contents.includes(LAUNCH_STATEMENT)) throw new Error(`AppDelegate lacks "${LAUNCH_STATEMENT}"`);
+    modConfig.modResults.contents = contents.replace(LAUNCH_STATEMENT, `${BACKUP_EXCLUSION}\n\n    $&`);
+    return modConfig;
+  });
 
 /** Adds the `notification_icon` drawable that notifee shows in Android's status bar. */
 const withNotificationIcon = (config) =>
@@ -35,12 +61,13 @@ module.exports = ({ projectRoot }) => {
     slug: 'kaamkaaj',
     scheme: 'kaamkaaj',
     version: require('./package.json').version,
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: resolveAsset('icon.png'),
     locales: {
-      en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS.en } },
+      en: { ios: getIosPrompts('en') },
       hi: {
-        ios: { CFBundleDisplayName: 'कामकाज', NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS.hi },
+        ios: { CFBundleDisplayName: 'कामकाज', ...getIosPrompts('hi') },
         android: { app_name: 'कामकाज' },
       },
     },
@@ -63,13 +90,16 @@ module.exports = ({ projectRoot }) => {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        // notifee declares these for features that the app does not use.
         'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.ACCESS_NOTIFICATION_POLICY',
       ],
     },
     web: { favicon: resolveAsset('favicon.png'), themeColor: BRAND_COLOR, output: 'single' },
     extra: { hasAndroidMapKey: Boolean(googleMapsApiKey) },
     plugins: [
       withNotificationIcon,
+      withoutIosBackup,
       [
         'expo-splash-screen',
         { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: BRAND_COLOR },
@@ -81,10 +111,11 @@ module.exports = ({ projectRoot }) => {
           locationWhenInUsePermission: LOCATION_PROMPTS.en,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PROMPTS.en,
         },
       ],
-      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      // Android 12 can ignore allowBackup in a transfer to a new phone. These rules leave out the token and MMKV.
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
       [
         'expo-build-properties',

@@ -6,6 +6,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { AdaptersContext } from '@/adapters/useAdapters';
 import { OverlayHost } from '@/shared/components/OverlayHost';
 import { ThemeProvider } from '@/shared/theme/ThemeProvider';
+import { refreshHome } from '@/store/homeCache';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppearance } from '@/store/settingsSlice';
 import { subscribeToDeviceStatus, type AppStore } from '@/store/store';
@@ -21,6 +22,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ store, adapters, children }: AppProvidersProps) {
   useEffect(() => subscribeToDeviceStatus(store, adapters.deviceStatus), [store, adapters]);
+  useEffect(() => store.dispatch(refreshHome()), [store]);
 
   return (
     <Provider store={store}>

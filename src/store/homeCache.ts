@@ -4,9 +4,12 @@ import type { KeyValueStorage } from '@/adapters/storage';
 
 import { api, type Dashboard } from './api';
 import type { RootState } from './rootReducer';
-import type { AppDispatch } from './store';
+import type { AppDispatch, AppThunk } from './store';
 
 const STORAGE_KEY = 'home';
+
+// Android keeps the store while no screen is mounted, and the next start may be offline.
+api.enhanceEndpoints({ endpoints: { getDashboard: { keepUnusedDataFor: Infinity } } });
 
 const selectHomeQuery = api.endpoints.getDashboard.select();
 const selectHome = (state: RootState) => selectHomeQuery(state).data;
@@ -33,11 +36,15 @@ export const createCacheMiddleware =
     return result;
   };
 
-/** Puts the stored Home into the query cache and requests a current one. */
+/** Puts the stored Home into the query cache. It sends no request, because Android also starts the app headless. */
 export function restoreHome(dispatch: AppDispatch, storage: KeyValueStorage): void {
   const json = storage.getItem(STORAGE_KEY);
   if (!json) return;
   const value = JSON.parse(json) as Dashboard;
   dispatch(api.util.upsertQueryEntries([{ endpointName: 'getDashboard', arg: undefined, value }]));
-  dispatch(api.util.prefetch('getDashboard', undefined, { force: true }));
 }
+
+/** Requests a current Home if one is cached, because a restored entry counts as fresh. */
+export const refreshHome = (): AppThunk => (dispatch, getState) => {
+  if (selectHome(getState())) dispatch(api.util.prefetch('getDashboard', undefined, { force: true }));
+};

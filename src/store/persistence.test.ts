@@ -2,6 +2,7 @@ import { createTestStore } from '@/testing/createTestStore';
 import { MEMBER_ID } from '@/testing/sessionFixtures';
 
 import { api } from './api';
+import { refreshHome } from './homeCache';
 import { signOut } from './sessionActions';
 import { appearanceChanged, languageChanged } from './settingsSlice';
 
@@ -16,6 +17,7 @@ async function createUsedDevice() {
     const stubs = { 'GET /dashboard': { headcount: 5 } };
     const restarted = createTestStore({ role: null, adapters, isOnline, stubs });
     const initialState = restarted.store.getState();
+    restarted.store.dispatch(refreshHome());
     await jest.advanceTimersByTimeAsync(100);
     return { ...restarted, initialState, state: restarted.store.getState() };
   }
@@ -37,6 +39,15 @@ test('renews the token and Home after an online restart', async () => {
 
   expect(selectHome(state).data).toEqual({ headcount: 5 });
   expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+test('a headless start sends no request, and still has Home an hour later', async () => {
+  const { adapters } = await createUsedDevice();
+  const { store, server } = createTestStore({ role: null, adapters });
+  await jest.advanceTimersByTimeAsync(3_600_000);
+
+  expect(server.getRequests('POST /auth/refresh')).toEqual([]);
+  expect(selectHome(store.getState()).data).toEqual({ headcount: 4 });
 });
 
 test('stores no other query', async () => {

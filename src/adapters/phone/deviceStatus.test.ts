@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createDeviceStatus } from './deviceStatus';
 
@@ -33,13 +33,36 @@ test.each([
   },
 );
 
-test.each([
-  ['active', true],
-  ['background', false],
-])('the app state %s is foreground: %s', (state, expected) => {
-  const listener = jest.fn();
-  createDeviceStatus(SERVER_URL).subscribeToForeground(listener);
-  (AppState.addEventListener as jest.Mock).mock.lastCall[1](state);
+function changeAppState(...states: AppStateStatus[]) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  states.forEach((state) => calls.forEach(([, handleChange]) => handleChange(state)));
+}
 
-  expect(listener).toHaveBeenCalledWith(expected);
+describe('from the foreground', () => {
+  beforeEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  test('reports a visit to the background and the return', () => {
+    const listener = jest.fn();
+    createDeviceStatus(SERVER_URL).subscribeToForeground(listener);
+    changeAppState('inactive', 'background', 'active');
+
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
+
+  test('ignores a system prompt above the app', () => {
+    const listener = jest.fn();
+    createDeviceStatus(SERVER_URL).subscribeToForeground(listener);
+    changeAppState('inactive', 'active');
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reads the connection again on the return', () => {
+    createDeviceStatus(SERVER_URL);
+    changeAppState('background', 'active');
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
 });

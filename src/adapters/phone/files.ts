@@ -5,6 +5,9 @@ import Share from 'react-native-share';
 
 import type { FileContent, Files } from '../files';
 
+/** Android 11 and later refuse the storage root, where the picker would open, and the Download directory. */
+const DOCUMENTS_URI = 'content://com.android.externalstorage.documents/document/primary%3ADocuments';
+
 function writeCacheFile({ name, bytes }: FileContent): string {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
@@ -19,7 +22,7 @@ async function openShareSheet(file: FileContent, saveToFiles: boolean): Promise<
 }
 
 async function saveToPickedDirectory({ name, mimeType, bytes }: FileContent): Promise<boolean> {
-  const directory = await Directory.pickDirectoryAsync();
+  const directory = await Directory.pickDirectoryAsync(DOCUMENTS_URI);
   directory.createFile(name, mimeType).write(bytes);
   return true;
 }

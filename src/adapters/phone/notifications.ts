@@ -32,7 +32,8 @@ function toPermission({ authorizationStatus }: NotificationSettings): Notificati
 }
 
 function createChannel(channel: NotificationChannel): Promise<string> {
-  return notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
+  // Without `sound` a channel is silent, and Android does not let the app change that later.
+  return notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
 }
 
 function toNotifeeNotification(channel: NotificationChannel, notification: DeviceNotification): Notification {
@@ -63,8 +64,40 @@ function escapeHtml(text: string): string {
     .replaceAll('\n', '<br>');
 }
 
+async function getPermission(): Promise<NotificationPermission> {
+  return toPermission(await notifee.getNotificationSettings());
+}
+
+async function replaceScheduled(channel: NotificationChannel, notifications: ScheduledNotification[]) {
+  await notifee.cancelTriggerNotifications();
+  // iOS rejects a trigger without the permission. Android checks it only when the trigger fires.
+  if (Platform.OS === 'ios' && (await getPermission()) !== 'granted') return;
+  await createChannel(channel);
+  for (const notification of notifications) {
+    if (notification.timestamp < Date.now() + MIN_SCHEDULE_DELAY_MS) continue;
+    await notifee.createTriggerNotification(toNotifeeNotification(channel, notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: notification.timestamp,
+      // Fires in Doze mode, and needs no permission for exact alarms.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    });
+  }
+}
+
+/** Returns a function that runs tasks one at a time, in the order of the calls. */
+function createTaskQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}
+
 /** Call once, before the first render: notifee needs its background handler that early. */
 export function createNotifications(): Notifications {
+  // Overlapping calls would keep a cancelled reminder, or schedule while the permission prompt is open.
+  const enqueueTask = createTaskQueue();
   let tapListener: TapListener | null = null;
   // A tap that launches the app arrives before anything has subscribed.
   let unhandledTap: Notification | undefined;
@@ -87,28 +120,15 @@ export function createNotifications(): Notifications {
 
   return {
     canSchedule: true,
-    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
-    requestPermission: async () => toPermission(await notifee.requestPermission()),
+    getPermission,
+    requestPermission: () => enqueueTask(async () => toPermission(await notifee.requestPermission())),
     openSettings: () => Linking.openSettings(),
-    clearAll: () => notifee.cancelAllNotifications(),
+    clearAll: () => enqueueTask(() => notifee.cancelAllNotifications()),
+    replaceScheduled: (channel, notifications) => enqueueTask(() => replaceScheduled(channel, notifications)),
 
     async display(channel, notification) {
       await createChannel(channel);
       await notifee.displayNotification(toNotifeeNotification(channel, notification));
-    },
-
-    async replaceScheduled(channel, notifications) {
-      await notifee.cancelTriggerNotifications();
-      await createChannel(channel);
-      for (const notification of notifications) {
-        if (notification.timestamp < Date.now() + MIN_SCHEDULE_DELAY_MS) continue;
-        await notifee.createTriggerNotification(toNotifeeNotification(channel, notification), {
-          type: TriggerType.TIMESTAMP,
-          timestamp: notification.timestamp,
-          // Fires in Doze mode, and needs no permission for exact alarms.
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-        });
-      }
     },
 
     subscribeToTaps(listener) {
