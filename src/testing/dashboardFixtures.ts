@@ -16,7 +16,7 @@ export function createTeamSummary(overrides: Partial<TeamSummary> = {}): TeamSum
       flagged: 0,
       workedMin: 0,
     },
-    pending: { leave: 0, corrections: 0 },
+    pending: { leave: 0, corrections: 0, deletions: 0 },
     payrollDue: { month: '2026-06', payday: '2026-06-28', daysLeft: 19, runId: null },
     setupChecklist: [],
     ...overrides,

@@ -44,10 +44,11 @@ schemas:
   PendingCounts:
     description: The requests that the caller can decide.
     type: object
-    required: [leave, corrections]
+    required: [leave, corrections, deletions]
     properties:
       leave: { type: integer }
       corrections: { type: integer }
+      deletions: { type: integer }
   SetupChecklistItem:
     type: object
     required: [step, done]

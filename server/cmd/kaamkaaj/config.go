@@ -33,6 +33,7 @@ type messagingConfig struct {
 
 type serveConfig struct {
 	Backup    backupConfig
+	Billing   billingConfig
 	Messaging messagingConfig
 
 	RedisURL       string   `env:"REDIS_URL,notEmpty"`

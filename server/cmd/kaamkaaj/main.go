@@ -40,6 +40,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return runMigrate(ctx)
 	case "backup":
 		return runBackup(ctx)
+	case "grant-plan":
+		return runGrantPlan(ctx, arguments[1:])
 	default:
 		return errors.New(usage)
 	}

@@ -16,6 +16,7 @@ import (
 
 	"kaamkaaj/internal/application"
 	"kaamkaaj/internal/auth"
+	"kaamkaaj/internal/billing"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/encryption"
 	"kaamkaaj/internal/ratelimit"
@@ -65,6 +66,7 @@ func buildDependencies(config serveConfig) (application.Dependencies, error) {
 		Clock:           time.Now,
 		Logger:          slog.New(slog.NewJSONHandler(os.Stdout, nil)),
 		Auth:            auth.Config{TokenSecret: []byte(config.TokenSecret)},
+		Billing:         billing.Config{SupportEmail: config.Billing.SupportEmail},
 		PublicURL:       strings.TrimSuffix(config.PublicURL.String(), "/"),
 		IsAllowedOrigin: func(origin string) bool { return slices.Contains(allowedOrigins, origin) },
 		TrustedProxies:  config.TrustedProxies,
@@ -78,6 +80,9 @@ func buildDependencies(config serveConfig) (application.Dependencies, error) {
 		return dependencies, err
 	}
 	if dependencies.Backups, err = config.Backup.newService(); err != nil {
+		return dependencies, err
+	}
+	if dependencies.Billing.Verifier, err = config.Billing.newVerifier(); err != nil {
 		return dependencies, err
 	}
 	redisOptions, err := redis.ParseURL(config.RedisURL)

@@ -9,6 +9,7 @@ import (
 
 	"kaamkaaj/internal/application"
 	"kaamkaaj/internal/auth"
+	"kaamkaaj/internal/billing"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/encryption"
 	"kaamkaaj/internal/messaging"
@@ -42,6 +43,7 @@ func (e *Environment) NewDependencies(db *database.DB, redisClient *redis.Client
 		Messenger:       &messaging.Messenger{SMS: &e.Outbox, Mail: &e.Outbox},
 		Limiter:         unlimited{},
 		Auth:            auth.Config{TokenSecret: []byte(TokenSecret), CodeHashCost: bcrypt.MinCost},
+		Billing:         billing.Config{Verifier: receiptVerifier{clock: e.Clock.Now}, SupportEmail: "plans@kaamkaaj.example"},
 		Jobs:            application.JobOptions{IsSchedulePaused: e.Clock.IsFrozen},
 		PublicURL:       "http://localhost:8081",
 		IsAllowedOrigin: func(string) bool { return true },

@@ -14,6 +14,7 @@ import (
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/auth"
 	"kaamkaaj/internal/backup"
+	"kaamkaaj/internal/billing"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/encryption"
@@ -34,6 +35,7 @@ type Dependencies struct {
 	// PublicURL is the address at which users open the web app.
 	PublicURL string
 	Auth      auth.Config
+	Billing   billing.Config
 	// IsAllowedOrigin admits a browser origin other than the server's own.
 	IsAllowedOrigin func(origin string) bool
 	TrustedProxies  []string
@@ -86,7 +88,7 @@ func wireServices(d Dependencies) *httpapi.Handlers {
 	wirePayroll(h, d)
 	wireFiles(h, d)
 	wireCommunity(h, d)
-	wireHome(h, d)
 	wireOps(h, d)
+	wireHome(h, d)
 	return h
 }

@@ -30,6 +30,8 @@ type Service struct {
 	Leave         *leave.Service
 	Notifications *notification.Service
 	Payroll       *payroll.Service
+	// CountPendingDeletions returns the number of deletion requests that the actor can decide.
+	CountPendingDeletions func(ctx context.Context, actor access.Actor) (int, error)
 }
 
 // Get returns the actor's Home. Any member may call it; the owner and HR also get the team's figures.
@@ -40,10 +42,7 @@ func (s *Service) Get(ctx context.Context, actor access.Actor) (api.Dashboard, e
 	}
 	home := api.Dashboard{
 		Date: s.Clock.Today(), CompanyName: employer.Name,
-		PlanStatus: employer.GetPlanStatus(s.Clock()), PlanEndsAt: employer.GetExpiry().UTC(),
-	}
-	if home.PlanStatus != api.PlanStatusExpired {
-		home.PlanDaysLeft = new(int(civil.DateOf(home.PlanEndsAt) - home.Date))
+		PlanStatus: employer.GetPlanStatus(s.Clock()), PlanEndsAt: employer.GetExpiry().UTC(), PlanDaysLeft: employer.CountPlanDaysLeft(s.Clock()),
 	}
 	if home.PunchStatus, err = s.Attendance.GetPunchStatus(ctx, actor); err != nil {
 		return home, err
@@ -72,6 +71,9 @@ func (s *Service) summarizeTeam(ctx context.Context, actor access.Actor, employe
 		return team, err
 	}
 	if team.Pending.Corrections, err = s.Attendance.CountPendingRequests(ctx, actor); err != nil {
+		return team, err
+	}
+	if team.Pending.Deletions, err = s.CountPendingDeletions(ctx, actor); err != nil {
 		return team, err
 	}
 	if team.PayrollDue, err = s.Payroll.GetDue(ctx, actor.CompanyID); err != nil {

@@ -26,7 +26,7 @@ type fixture struct {
 
 	officeID, shiftID, holidayID, salaryID, invitedID             string
 	leaveTypeID, leaveID, correctionRequestID                     string
-	announcementID, feedbackID                                    string
+	announcementID, feedbackID, deletionRequestID                 string
 	finalisedRunID, payslipID, draftRunID, draftSlipID, advanceID string
 }
 
@@ -57,7 +57,7 @@ func (f *fixture) getEmployeeID() string { return f.employee.GetMemberID().Strin
 
 // listPersonalIDs returns the records that only the employee and managers may see.
 func (f *fixture) listPersonalIDs() []string {
-	return []string{f.getEmployeeID(), f.salaryID, f.leaveID, f.correctionRequestID, f.feedbackID, f.payslipID, f.draftSlipID, f.advanceID}
+	return []string{f.getEmployeeID(), f.salaryID, f.leaveID, f.correctionRequestID, f.feedbackID, f.payslipID, f.draftSlipID, f.advanceID, f.deletionRequestID}
 }
 
 func (f *fixture) listIDs() []string {
@@ -78,6 +78,7 @@ func (f *fixture) createDailyRecords() {
 	f.owner.CorrectDay(f.employee.GetMemberID(), "2026-07-07", api.AttendanceStatusPresent).RequireSuccess()
 	f.announcementID = getID(f.owner.Post("/announcements", JSON{"title": "Stock-taking", "body": "On Saturday"}))
 	f.feedbackID = getID(f.employee.Post("/feedback", JSON{"rating": 4}))
+	f.deletionRequestID = getID(f.employee.Post("/deletion-requests", nil))
 }
 
 func (f *fixture) createPayrollRecords() {

@@ -15,7 +15,7 @@ import (
 )
 
 // requesterOnlyOperations answer 404 to a manager, because the sample's record is the employee's.
-var requesterOnlyOperations = []string{"cancelCorrectionRequest"}
+var requesterOnlyOperations = []string{"cancelCorrectionRequest", "cancelDeletionRequest"}
 
 // sharedOperations act on a colleague by design.
 var sharedOperations = []string{"sendBirthdayWish"}

@@ -44,7 +44,7 @@ func (f *fixture) getRecordID(resource string) string {
 		"/offices": f.officeID, "/shifts": f.shiftID, "/holidays": f.holidayID, "/salary-structures": f.salaryID,
 		"/members": f.getEmployeeID(), "/birthdays": f.getEmployeeID(), "/payroll/opening-figures": f.getEmployeeID(),
 		"/leave": f.leaveID, "/leave/types": f.leaveTypeID, "/correction-requests": f.correctionRequestID,
-		"/announcements": f.announcementID, "/feedback": f.feedbackID,
+		"/announcements": f.announcementID, "/feedback": f.feedbackID, "/deletion-requests": f.deletionRequestID,
 		"/payroll/runs": f.draftRunID, "/payslips": f.payslipID, "/advances": f.advanceID,
 	}[resource]
 	require.True(f.server.T, isKnown, "the fixture has no record for %s", resource)
@@ -74,6 +74,10 @@ func (f *fixture) buildPeopleSamples() map[string]sample {
 		"requestCode":             {body: JSON{"mobile": "9876543210"}},
 		"createCompany":           {body: apitest.NewCompanyBody()},
 		"updateCompany":           {body: JSON{"payrollDay": 5}},
+		"deleteCompany":           {body: JSON{"companyName": companyName}},
+		"redeemReceipt":           {body: JSON{"planId": "annual", "receipt": "any"}},
+		"createDeletionRequest":   {body: JSON{"reason": "Leaving"}},
+		"decideDeletionRequest":   {body: JSON{"status": "approved"}},
 		"dismissSetupStep":        {body: JSON{"step": "leave"}},
 		"createOffice":            {body: JSON{"name": "Branch", "lat": 13, "lng": 77}},
 		"updateOffice":            {body: JSON{"radiusM": 200}},

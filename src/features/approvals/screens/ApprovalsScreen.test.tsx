@@ -97,7 +97,7 @@ test('the tab badge counts every kind', async () => {
     role: 'hr',
     stubs: {
       'GET /dashboard': createDashboard({
-        team: createTeamSummary({ pending: { leave: 1, corrections: 1 } }),
+        team: createTeamSummary({ pending: { leave: 1, corrections: 1, deletions: 0 } }),
       }),
     },
   });
