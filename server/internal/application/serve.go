@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"net/http/pprof"
 	"time"
 
 	"github.com/klauspost/compress/gzhttp"
@@ -47,9 +48,12 @@ func (a *Application) RunJobs(ctx context.Context) error {
 	return newJobRunner(a.Services, a.dependencies, a.dependencies.Jobs).Run(ctx)
 }
 
-// ServeMetrics serves the Prometheus metrics on listener until ctx ends.
+// ServeMetrics serves the Prometheus metrics and CPU profiles on listener until ctx ends.
 func (a *Application) ServeMetrics(ctx context.Context, listener net.Listener) error {
-	return a.serveHTTP(ctx, listener, promhttp.HandlerFor(a.Metrics, promhttp.HandlerOpts{}))
+	mux := http.NewServeMux()
+	mux.Handle("/", promhttp.HandlerFor(a.Metrics, promhttp.HandlerOpts{}))
+	mux.HandleFunc("/debug/pprof/profile", pprof.Profile)
+	return a.serveHTTP(ctx, listener, mux)
 }
 
 func (a *Application) serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
