@@ -20,3 +20,13 @@ export function useCurrentMember(): CurrentMember {
 export function useIsManager(): boolean {
   return useCurrentMember().appRole !== 'employee';
 }
+
+export function useIsOwner(): boolean {
+  return useCurrentMember().appRole === 'owner';
+}
+
+/** Returns a function that reports whether the current member may change the pay, attendance or leave of `memberId`. */
+export function useCanManageMember(): (memberId: string) => boolean {
+  const { id, appRole } = useCurrentMember();
+  return (memberId) => appRole === 'owner' || (appRole === 'hr' && memberId !== id);
+}

@@ -4,6 +4,7 @@ import type { AttendanceCategory } from '@/store/api';
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
     MyAttendance: undefined;
+    Team: undefined;
     TeamAttendance: { date?: string; status?: AttendanceCategory; flagged?: boolean } | undefined;
     AttendanceDay: { date: string; memberId?: string };
     MarkTeam: { date?: string } | undefined;

@@ -2,7 +2,6 @@ import { ALL_ROLES, MANAGER_ROLES, type RouteDefinitions } from '@/shared/naviga
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
-    Team: undefined;
     Employees: undefined;
     EmployeeDetail: { memberId: string; tab?: string };
     EmployeeForm: { memberId?: string; step?: string } | undefined;

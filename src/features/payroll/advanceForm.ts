@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { isWholeRupees } from '@/shared/format/money';
 import { positiveMoney } from '@/shared/forms/schemas';
-
-import { isWholeRupees } from './wholeRupees';
 
 export function createRupeeSchema(t: TFunction<'payroll'>) {
   return positiveMoney.refine(isWholeRupees, t('wholeRupees'));

@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { isWholeRupees } from '@/shared/format/money';
 import { requiredMoney, requiredNumber } from '@/shared/forms/schemas';
 import type { AppForm } from '@/shared/forms/useAppForm';
 import type { PayrollSettings, PayrollSettingsInput, RuleSet } from '@/store/api';
-
-import { isWholeRupees } from './wholeRupees';
 
 export const MAX_SLAB_COUNT = 20;
 

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { normalizeIdentifier } from '@/shared/format/parse';
 import {
+  createIdentifierSchema,
   optionalDate,
   optionalText,
+  PAN_PATTERN,
   requiredDate,
   requiredNumber,
   requiredText,
@@ -16,15 +17,6 @@ import { parseCoordinates } from './coordinates';
 type Translate = TFunction<'settings'>;
 
 export const RADIUS_M = { min: 50, max: 500, default: 100 };
-
-export const PAN_PATTERN = /^[A-Z]{5}\d{4}[A-Z]$/;
-
-export function createIdentifierSchema(pattern: RegExp, message: string) {
-  return z
-    .string()
-    .overwrite(normalizeIdentifier)
-    .refine((identifier) => identifier === '' || pattern.test(identifier), message);
-}
 
 /** The fields that Company setup and Company settings share. */
 export function createCompanySchema(t: Translate) {

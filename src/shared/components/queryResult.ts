@@ -1,3 +1,5 @@
+import { createApiError } from '@/store/apiError';
+
 /** The part of an RTK Query hook's result that `QueryState` and `ListScreen` read. */
 export interface QueryResult<Data> {
   /** The data for the current arguments. `data` is not used, as it can belong to the previous arguments. */
@@ -25,5 +27,20 @@ export function combineQueries<Queries extends object>(queries: Queries): QueryR
     error: results.find((query) => query.error)?.error,
     isFetching: results.some((query) => query.isFetching),
     refetch: () => Promise.all(results.map((query) => query.refetch())),
+  };
+}
+
+/** Narrows a list query to the item with `id`. A loaded list that lacks it becomes a NOT_FOUND error. */
+export function selectItem<Item extends { id: string }>(
+  { currentData, error, isFetching, refetch }: QueryResult<{ items: readonly Item[] }>,
+  id: string,
+): QueryResult<Item> {
+  const item = currentData?.items.find((candidate) => candidate.id === id);
+  const isMissing = currentData !== undefined && item === undefined;
+  return {
+    currentData: item,
+    error: error ?? (isMissing ? createApiError('NOT_FOUND') : undefined),
+    isFetching,
+    refetch,
   };
 }

@@ -61,6 +61,11 @@ export function addMonths(month: string, monthCount: number): string {
   return dayjs.utc(`${month}-01`).add(monthCount, 'month').format(MONTH_FORMAT);
 }
 
+/** Returns the latest of several dates, or of several months. */
+export function getLatest(first: string, ...others: string[]): string {
+  return others.reduce((latest, candidate) => (candidate > latest ? candidate : latest), first);
+}
+
 /** Returns the number of days from `from` to `to`; negative when `to` is earlier. */
 export function countDaysBetween(from: string, to: string): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');

@@ -22,3 +22,7 @@ export function formatMoney(paise: number): string {
 export function formatMoneyChange(paise: number): string {
   return `${paise > 0 ? '+' : ''}${formatMoney(paise)}`;
 }
+
+export function isWholeRupees(paise: number): boolean {
+  return paise % PAISE_PER_RUPEE === 0;
+}

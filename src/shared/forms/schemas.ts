@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { isValidDate } from '@/shared/format/date';
-import { parseEmail, parseMobile } from '@/shared/format/parse';
+import { normalizeIdentifier, parseEmail, parseMobile } from '@/shared/format/parse';
 
 // The web app's Content-Security-Policy forbids the `new Function` with which zod compiles schemas.
 z.config({ jitless: true });
@@ -90,3 +90,13 @@ export const optionalEmail = optionalText(254)
   .refine((text) => text === '' || parseEmail(text) !== null, describeRule('email'));
 
 export const requiredEmail = optionalEmail.min(1);
+
+export const PAN_PATTERN = /^[A-Z]{5}\d{4}[A-Z]$/;
+
+/** For an optional PAN, IFSC or similar code: normalizes the typed text, then matches it with `pattern`. */
+export function createIdentifierSchema(pattern: RegExp, message: string) {
+  return z
+    .string()
+    .overwrite(normalizeIdentifier)
+    .refine((identifier) => identifier === '' || pattern.test(identifier), message);
+}

@@ -5,24 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/shared/components/ActionSheet';
 import { confirmAction } from '@/shared/components/confirm';
 import { IconButton } from '@/shared/components/IconButton';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { useDeleteAnnouncementMutation, useUpdateAnnouncementMutation, type Announcement } from '@/store/api';
 
 /** The header button with which the owner and HR edit, pin or delete an announcement. */
 export function AnnouncementMenu({ announcement: { id, title, pinned } }: { announcement: Announcement }) {
   const { t } = useTranslation(['announcements', 'common']);
   const navigation = useNavigation();
-  const showError = useErrorToast();
+  const reportWrite = useReportedWrite();
   const [isOpen, setIsOpen] = useState(false);
   const [updateAnnouncement] = useUpdateAnnouncementMutation();
   const [deleteAnnouncement] = useDeleteAnnouncementMutation();
 
-  async function togglePin() {
-    const { error } = await updateAnnouncement({ id, announcementPatch: { pinned: !pinned } });
-    if (error) return showError(error);
-    showToast(t(pinned ? 'detail.unpinDone' : 'detail.pinDone'));
-  }
+  const togglePin = () =>
+    reportWrite(
+      updateAnnouncement({ id, announcementPatch: { pinned: !pinned } }),
+      t(pinned ? 'detail.unpinDone' : 'detail.pinDone'),
+    );
 
   async function confirmAndDelete() {
     const isConfirmed = await confirmAction({
@@ -31,11 +30,8 @@ export function AnnouncementMenu({ announcement: { id, title, pinned } }: { anno
       confirmLabel: t('common:actions.delete'),
       destructive: true,
     });
-    if (!isConfirmed) return;
-    const { error } = await deleteAnnouncement({ id });
-    if (error) return showError(error);
-    showToast(t('detail.deleted'));
-    navigation.goBack();
+    if (isConfirmed && (await reportWrite(deleteAnnouncement({ id }), t('detail.deleted'))))
+      navigation.goBack();
   }
 
   return (

@@ -1,8 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '@/shared/components/QueryState';
-import { Screen } from '@/shared/components/Screen';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { FormSkeleton } from '@/shared/components/Skeleton';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useGetAnnouncementQuery } from '@/store/api';
@@ -14,12 +13,11 @@ export default function AnnouncementFormScreen({ route }: ScreenProps<'Announcem
   const id = route.params?.announcementId;
   const query = useGetAnnouncementQuery(id ? { id } : skipToken);
 
-  if (!id || query.currentData) return <AnnouncementForm announcement={query.currentData} />;
+  if (!id) return <AnnouncementForm />;
+
   return (
-    <Screen narrow title={t('form.editTitle')}>
-      <QueryState query={query} skeleton={<FormSkeleton fieldCount={2} />}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <RecordLoader title={t('form.editTitle')} query={query} skeleton={<FormSkeleton fieldCount={2} />}>
+      {(announcement) => <AnnouncementForm announcement={announcement} />}
+    </RecordLoader>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '@/shared/components/confirm';
 import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { formatDateTime, formatTimeRange } from '@/shared/format/date';
 import {
   useAcceptAttendanceFlagsMutation,
@@ -14,15 +13,9 @@ import {
   type CorrectionRequest,
 } from '@/store/api';
 
-/** Returns a function that awaits a write and shows its result in a toast. */
-function useResultToast(): (write: { unwrap: () => Promise<unknown> }, successText: string) => Promise<void> {
-  const showError = useErrorToast();
-  return (write, successText) => write.unwrap().then(() => showToast(successText), showError);
-}
-
 export function FlagNotice({ log: { day, canCorrect } }: { log: AttendanceLog }) {
   const { t } = useTranslation('attendance');
-  const showResult = useResultToast();
+  const reportWrite = useReportedWrite();
   const [acceptFlags, { isLoading }] = useAcceptAttendanceFlagsMutation();
   const attendanceDayKey = { memberId: day.memberId, date: day.date };
 
@@ -33,7 +26,7 @@ export function FlagNotice({ log: { day, canCorrect } }: { log: AttendanceLog })
   const acceptAction = {
     label: t('log.acceptFlags'),
     loading: isLoading,
-    onPress: () => showResult(acceptFlags({ attendanceDayKey }), t('log.flagsAcceptedToast')),
+    onPress: () => reportWrite(acceptFlags({ attendanceDayKey }), t('log.flagsAcceptedToast')),
   };
   return (
     <Notice
@@ -52,7 +45,7 @@ export function CorrectionNotice({
   log: AttendanceLog;
 }) {
   const { t } = useTranslation('attendance');
-  const showResult = useResultToast();
+  const reportWrite = useReportedWrite();
   const [removeCorrection, { isLoading }] = useRemoveCorrectionMutation();
 
   async function confirmRemoval() {
@@ -64,7 +57,7 @@ export function CorrectionNotice({
     });
     if (!isConfirmed) return;
     const attendanceDayKey = { memberId: day.memberId, date: day.date };
-    await showResult(removeCorrection({ attendanceDayKey }), t('correction.removal.done'));
+    await reportWrite(removeCorrection({ attendanceDayKey }), t('correction.removal.done'));
   }
 
   return (
@@ -84,13 +77,13 @@ export function CorrectionNotice({
 /** A pending or rejected request. Its applicant can withdraw a pending one. */
 export function RequestNotice({ request, isOwn }: { request: CorrectionRequest; isOwn: boolean }) {
   const { t } = useTranslation('attendance');
-  const showResult = useResultToast();
+  const reportWrite = useReportedWrite();
   const [cancelRequest, { isLoading }] = useCancelCorrectionRequestMutation();
   const isPending = request.status === 'pending';
   const cancelAction = {
     label: t('request.withdraw'),
     loading: isLoading,
-    onPress: () => showResult(cancelRequest({ id: request.id }), t('request.withdrawn')),
+    onPress: () => reportWrite(cancelRequest({ id: request.id }), t('request.withdrawn')),
   };
 
   return (

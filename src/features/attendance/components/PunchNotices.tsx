@@ -9,7 +9,7 @@ import { useErrorText } from '@/shared/i18n/useErrorText';
 import type { MissedDay } from '@/store/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { refusalDismissed, selectRefusedPunches } from '@/store/punchQueueSlice';
-import { useCurrentMember } from '@/store/useSession';
+import { useCurrentMember, useIsOwner } from '@/store/useSession';
 
 /** The punches that the server refused. Each stays until it is dismissed. */
 export function RefusedPunchNotices() {
@@ -34,7 +34,7 @@ export function MissedDayNotice({ missedDay: { date, reason } }: { missedDay: Mi
   const { t } = useTranslation('attendance');
   const { formatDateWithWeekday } = useFormat();
   const navigation = useNavigation();
-  const isOwner = useCurrentMember().appRole === 'owner';
+  const isOwner = useIsOwner();
 
   return (
     <Notice

@@ -6,6 +6,7 @@ import { FilterChips } from '@/shared/components/FilterChips';
 import { OptionSheet } from '@/shared/components/OptionSheet';
 import { Row } from '@/shared/components/Stack';
 import { useListOfficesQuery, type AttendanceCategory, type AttendanceCounts } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 export interface TeamFilter {
   status?: AttendanceCategory;
@@ -35,7 +36,7 @@ const CATEGORY_ORDER: AttendanceCategory[] = [
 /** Chips for the statuses that occur, for flagged days, and for the office when there are several. */
 export function TeamFilters({ filter, counts, onChange }: TeamFiltersProps) {
   const { t } = useTranslation(['attendance', 'common']);
-  const offices = useListOfficesQuery({ limit: 500 }).data?.items ?? [];
+  const offices = useListOfficesQuery(ALL_RECORDS).data?.items ?? [];
   const [isChoosingOffice, setIsChoosingOffice] = useState(false);
   const statusOptions = CATEGORY_ORDER.filter((status) => counts?.[status] || status === filter.status).map(
     (status) => ({ value: status, label: t(`categories.${status}`), count: counts?.[status] }),

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
 import { api, type AttendanceDay } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 import { usePagedList } from '@/store/usePagedList';
-import { useCurrentMember } from '@/store/useSession';
-
-const MAX_PAGE_SIZE = 500;
+import { useCanManageMember } from '@/store/useSession';
 
 /** Days that depend on marking come first, then those of members who could have punched, then days off. */
 function getSortRank({ category, correctedBy }: AttendanceDay): number {
@@ -14,8 +13,8 @@ function getSortRank({ category, correctedBy }: AttendanceDay): number {
 
 /** Returns every day of `date` that has no punch and that the caller may mark. */
 export function useMarkableDays(date: string) {
-  const member = useCurrentMember();
-  const query = usePagedList(api.endpoints.listTeamAttendance, { date, limit: MAX_PAGE_SIZE });
+  const canManageMember = useCanManageMember();
+  const query = usePagedList(api.endpoints.listTeamAttendance, { date, ...ALL_RECORDS });
   const { loadMore, currentData, error } = query;
 
   // Marking everyone at once must include the later pages.
@@ -24,7 +23,7 @@ export function useMarkableDays(date: string) {
   }, [currentData, error, loadMore]);
 
   const days = (currentData?.items ?? [])
-    .filter((day) => day.punches.length === 0 && (day.memberId !== member.id || member.appRole === 'owner'))
+    .filter((day) => day.punches.length === 0 && canManageMember(day.memberId))
     .sort((first, second) => getSortRank(first) - getSortRank(second));
   return { query, days };
 }

@@ -3,8 +3,7 @@ import { z } from 'zod';
 
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
-import { QueryState } from '@/shared/components/QueryState';
-import { Screen } from '@/shared/components/Screen';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { FormSkeleton } from '@/shared/components/Skeleton';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
@@ -37,13 +36,10 @@ export default function CorrectionRequestScreen({ route, navigation }: ScreenPro
   const { t } = useTranslation('attendance');
   const query = useGetAttendanceLogQuery({ date: route.params.date });
 
-  if (query.currentData) return <RequestForm log={query.currentData} onSent={navigation.goBack} />;
   return (
-    <Screen narrow title={t('request.open')}>
-      <QueryState query={query} skeleton={<FormSkeleton fieldCount={3} />}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <RecordLoader title={t('request.open')} query={query} skeleton={<FormSkeleton fieldCount={3} />}>
+      {(log) => <RequestForm log={log} onSent={navigation.goBack} />}
+    </RecordLoader>
   );
 }
 

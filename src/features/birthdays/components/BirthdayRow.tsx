@@ -6,22 +6,18 @@ import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Pill } from '@/shared/components/Pill';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { useFormat } from '@/shared/format/useFormat';
 import { useSendBirthdayWishMutation, type Birthday } from '@/store/api';
 
 function WishButton({ birthday: { memberId, name, wished } }: { birthday: Birthday }) {
   const { t } = useTranslation('birthdays');
   const { haptics } = useAdapters();
-  const showError = useErrorToast();
+  const reportWrite = useReportedWrite();
   const [sendWish, { isLoading, isSuccess }] = useSendBirthdayWishMutation();
 
   async function handlePress() {
-    const { error } = await sendWish({ id: memberId });
-    if (error) return showError(error);
-    haptics.play('success');
-    showToast(t('wishSent', { name }));
+    if (await reportWrite(sendWish({ id: memberId }), t('wishSent', { name }))) haptics.play('success');
   }
 
   if (wished || isSuccess) return <Pill label={t('wished')} tone="success" icon="checkmark" />;

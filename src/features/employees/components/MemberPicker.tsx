@@ -14,6 +14,8 @@ import { Text } from '@/shared/components/Text';
 import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import { useGetMemberQuery, useListMembersQuery, type Member } from '@/store/api';
 
+import { describeJob } from '../describeJob';
+
 interface MemberPickerProps {
   label: string;
   /** The id of the selected member; empty when there is none. */
@@ -62,7 +64,7 @@ function MemberSearch({
   onChange,
   excludedId,
 }: Pick<MemberPickerProps, 'value' | 'onChange' | 'excludedId'>) {
-  const { t } = useTranslation(['leave', 'common']);
+  const { t } = useTranslation(['employees', 'common']);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useListMembersQuery({ search: search || undefined, limit: MAX_ROW_COUNT });
@@ -75,7 +77,7 @@ function MemberSearch({
           <ListRow
             key={member.id}
             title={member.name}
-            subtitle={[member.designation, member.department].filter(Boolean).join(' · ')}
+            subtitle={describeJob(member)}
             leading={<Avatar name={member.name} />}
             trailing={member.id === value && <Icon name="checkmark-circle" color="primary" />}
             showChevron={false}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { Notice } from '@/shared/components/Notice';
 import { showToast } from '@/shared/components/toast';
-import { addDays, formatDate, getToday, isValidDate } from '@/shared/format/date';
+import { addDays, formatDate, getLatest, getToday, isValidDate } from '@/shared/format/date';
 import { DateField } from '@/shared/forms/DateField';
 import { FormSheet } from '@/shared/forms/FormSheet';
 import { requiredDate } from '@/shared/forms/schemas';
@@ -65,7 +65,7 @@ export function ReactivationSheet({
   const earliestDate = addDays(lastWorkingDay, 1);
   const form = useAppForm({
     schema: z.object({ rejoiningDate: requiredDate }),
-    defaultValues: { rejoiningDate: earliestDate > getToday() ? earliestDate : getToday() },
+    defaultValues: { rejoiningDate: getLatest(earliestDate, getToday()) },
     onSubmit: async (memberReactivation) => {
       await reactivateMember({ id: member.id, memberReactivation }).unwrap();
       showToast(t('employment.reactivated', { name: member.name }));

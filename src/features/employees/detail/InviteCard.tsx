@@ -15,7 +15,7 @@ import { useGetMemberInviteQuery, useSendMemberInviteMutation, type Member } fro
 export function InviteCard({ member }: { member: Member }) {
   const { t } = useTranslation('employees');
   const { textSharing } = useAdapters();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   // Loaded ahead, because a browser shares or copies text only directly after a press.
   const invite = useGetMemberInviteQuery({ id: member.id });
   const [sendMemberInvite, { isLoading: isSending }] = useSendMemberInviteMutation();
@@ -49,14 +49,14 @@ export function InviteCard({ member }: { member: Member }) {
           size="small"
           label={t(member.inviteStatus === 'notSent' ? 'invite.send' : 'invite.resend')}
           loading={isSending}
-          onPress={() => sendInvite().catch(showErrorToast)}
+          onPress={() => sendInvite().catch(showError)}
         />
         <Button
           fill
           variant="tonal"
           size="small"
           label={t('invite.share')}
-          onPress={() => shareInvite().catch(showErrorToast)}
+          onPress={() => shareInvite().catch(showError)}
         />
       </Row>
     </Card>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { HeaderBlock } from '@/shared/components/HeaderBlock';
-import { QueryState } from '@/shared/components/QueryState';
 import { combineQueries } from '@/shared/components/queryResult';
-import { Screen } from '@/shared/components/Screen';
+import { RecordLoader } from '@/shared/components/RecordLoader';
+import { ListSkeleton } from '@/shared/components/Skeleton';
 import { api, useGetMemberQuery, type Member } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -32,10 +32,9 @@ export function MemberLoader({ memberId, title, children }: MemberLoaderProps) {
     return query.refetch();
   }
 
-  if (query.currentData) return children({ ...query.currentData, refresh });
   return (
-    <Screen header={<HeaderBlock title={title} />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <RecordLoader header={<HeaderBlock title={title} />} query={query} skeleton={<ListSkeleton />}>
+      {(loaded) => children({ ...loaded, refresh })}
+    </RecordLoader>
   );
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReportedWrite } from '@/features/payroll/hooks/useReportedWrite';
-import { ALL_RECORDS } from '@/features/settings/listArguments';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
 import { confirmAction } from '@/shared/components/confirm';
@@ -12,6 +10,7 @@ import { Pill } from '@/shared/components/Pill';
 import { QueryState } from '@/shared/components/QueryState';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { ListSkeleton } from '@/shared/components/Skeleton';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { ValueRow } from '@/shared/components/ValueRow';
 import { formatDate, getToday } from '@/shared/format/date';
 import { formatMoney } from '@/shared/format/money';
@@ -21,6 +20,7 @@ import {
   type Member,
   type SalaryStructure,
 } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 import { SALARY_COMPONENTS, sumComponents } from '../salary';
 

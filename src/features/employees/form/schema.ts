@@ -1,14 +1,15 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { createIdentifierSchema, PAN_PATTERN } from '@/features/settings/schemas';
 import { getToday, isValidDate } from '@/shared/format/date';
 import {
+  createIdentifierSchema,
   optionalDate,
   optionalEmail,
   optionalMobile,
   optionalMoney,
   optionalText,
+  PAN_PATTERN,
   requiredDate,
   requiredText,
 } from '@/shared/forms/schemas';

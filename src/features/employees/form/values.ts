@@ -1,4 +1,4 @@
-import { getCurrentMonth, getToday } from '@/shared/format/date';
+import { getCurrentMonth, getLatest, getToday } from '@/shared/format/date';
 import type { Language, Member, MemberInput, PayrollRules } from '@/store/api';
 
 import type { CompanySetup } from '../hooks/useCompanySetup';
@@ -7,8 +7,7 @@ import type { MemberValues, SalaryValues } from './schema';
 
 /** Returns the start of the first month whose pay can still change, but no date before the current structure's. */
 function getDefaultEffectiveFrom(rules: PayrollRules, currentEffectiveFrom: string): string {
-  const dates = [`${getCurrentMonth()}-01`, `${rules.firstOpenMonth}-01`, currentEffectiveFrom];
-  return dates.reduce((latest, date) => (date > latest ? date : latest));
+  return getLatest(`${getCurrentMonth()}-01`, `${rules.firstOpenMonth}-01`, currentEffectiveFrom);
 }
 
 function createSalaryValues(rules: PayrollRules, member?: Member): SalaryValues {

@@ -1,4 +1,3 @@
-import { ALL_RECORDS } from '@/features/settings/listArguments';
 import { combineQueries, type QueryResult } from '@/shared/components/queryResult';
 import {
   useGetPayrollRulesQuery,
@@ -8,6 +7,7 @@ import {
   type PayrollRules,
   type ShiftList,
 } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 export interface CompanySetup {
   offices: OfficeList;

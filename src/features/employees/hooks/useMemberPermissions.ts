@@ -1,11 +1,10 @@
-import { useCanChangePay } from '@/features/payroll/hooks/useCanChangePay';
 import type { Member } from '@/store/api';
-import { useCurrentMember } from '@/store/useSession';
+import { useCanManageMember, useCurrentMember } from '@/store/useSession';
 
 /** What the server lets the current member change about `member`, or about a new member when it is undefined. */
 export function useMemberPermissions(member: Member | undefined) {
   const currentMember = useCurrentMember();
-  const canChangePay = useCanChangePay();
+  const canChangePay = useCanManageMember();
   const isOwner = currentMember.appRole === 'owner';
   const appRole = member?.appRole ?? 'employee';
   const canEdit = isOwner || (currentMember.appRole === 'hr' && appRole !== 'owner');

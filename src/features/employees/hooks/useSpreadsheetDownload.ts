@@ -1,4 +1,4 @@
-import { useFileDelivery } from '@/features/payslips/hooks/useFileDelivery';
+import { useFileDelivery } from '@/shared/components/useFileDelivery';
 import type { SpreadsheetFormat } from '@/store/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectLanguage } from '@/store/settingsSlice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { combineQueries } from '@/shared/components/queryResult';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useGetMemberQuery } from '@/store/api';
 
@@ -25,7 +25,7 @@ function AddMember() {
   const query = useCompanySetup();
 
   return (
-    <RecordLoader title={t('form.addTitle')} query={query} record={query.currentData}>
+    <RecordLoader title={t('form.addTitle')} query={query}>
       {(setup) => <NewMemberForm setup={setup} />}
     </RecordLoader>
   );
@@ -36,7 +36,7 @@ function EditMember({ memberId, initialStep }: { memberId: string; initialStep: 
   const query = combineQueries({ setup: useCompanySetup(), member: useGetMemberQuery({ id: memberId }) });
 
   return (
-    <RecordLoader title={t('form.editTitle')} query={query} record={query.currentData}>
+    <RecordLoader title={t('form.editTitle')} query={query}>
       {({ setup, member }) => <EditMemberForm setup={setup} member={member} initialStep={initialStep} />}
     </RecordLoader>
   );

@@ -6,8 +6,7 @@ import { Card } from '@/shared/components/Card';
 import { IconTile } from '@/shared/components/IconTile';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { useFormat } from '@/shared/format/useFormat';
 import { sizes } from '@/shared/theme/tokens';
 import { useUpdateFeedbackMutation, type Feedback } from '@/store/api';
@@ -17,15 +16,15 @@ import { Stars } from './Stars';
 export function FeedbackCard({ feedback }: { feedback: Feedback }) {
   const { t } = useTranslation('feedback');
   const { formatRelativeDate } = useFormat();
-  const showError = useErrorToast();
+  const reportWrite = useReportedWrite();
   const [updateFeedback, { isLoading }] = useUpdateFeedbackMutation();
   const { id, memberName, rating, text, reviewed, createdAt } = feedback;
 
-  async function toggleReviewed() {
-    const { error } = await updateFeedback({ id, feedbackPatch: { reviewed: !reviewed } });
-    if (error) return showError(error);
-    showToast(t(reviewed ? 'inbox.markedUnreviewed' : 'inbox.markedReviewed'));
-  }
+  const toggleReviewed = () =>
+    reportWrite(
+      updateFeedback({ id, feedbackPatch: { reviewed: !reviewed } }),
+      t(reviewed ? 'inbox.markedUnreviewed' : 'inbox.markedReviewed'),
+    );
 
   return (
     <Card>

@@ -8,8 +8,7 @@ import { Notice } from '@/shared/components/Notice';
 import { Pill } from '@/shared/components/Pill';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { formatDateRange } from '@/shared/format/date';
 import { spacing } from '@/shared/theme/tokens';
 import { useCancelLeaveRequestMutation, type LeaveRequest } from '@/store/api';
@@ -20,7 +19,7 @@ import { LeaveSummary } from './LeaveSummary';
 /** One request in a member's history. */
 export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
   const { t } = useTranslation('leave');
-  const showError = useErrorToast();
+  const reportWrite = useReportedWrite();
   const [cancelRequest, { isLoading }] = useCancelLeaveRequestMutation();
   const dates = formatDateRange(request.from, request.to);
   const tone = STATUS_TONES[request.status];
@@ -33,10 +32,7 @@ export function LeaveRequestCard({ request }: { request: LeaveRequest }) {
       cancelLabel: t('cancellation.keep'),
       destructive: true,
     });
-    if (!isConfirmed) return;
-    const { error } = await cancelRequest({ id: request.id });
-    if (error) showError(error);
-    else showToast(t('cancellation.done'));
+    if (isConfirmed) await reportWrite(cancelRequest({ id: request.id }), t('cancellation.done'));
   }
 
   return (

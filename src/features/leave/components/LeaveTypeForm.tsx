@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
 import { confirmAction } from '@/shared/components/confirm';
 import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { ChoiceField } from '@/shared/forms/ChoiceField';
 import { FormScreen } from '@/shared/forms/FormScreen';
 import { FormSection } from '@/shared/forms/FormSection';
@@ -135,7 +135,7 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
 function RemoveTypeButton({ leaveType, onConfirm }: { leaveType: LeaveType; onConfirm: () => void }) {
   const { t } = useTranslation(['leave', 'common']);
   const navigation = useNavigation();
-  const showError = useErrorToast();
+  const reportWrite = useReportedWrite();
   const name = useLeaveTypeName()(leaveType.name);
   const [archiveType, { isLoading }] = useArchiveLeaveTypeMutation();
 
@@ -148,10 +148,7 @@ function RemoveTypeButton({ leaveType, onConfirm }: { leaveType: LeaveType; onCo
     });
     if (!isConfirmed) return;
     onConfirm();
-    const { error } = await archiveType({ id: leaveType.id });
-    if (error) return showError(error);
-    showToast(t('types.removed'));
-    navigation.goBack();
+    if (await reportWrite(archiveType({ id: leaveType.id }), t('types.removed'))) navigation.goBack();
   }
 
   return (

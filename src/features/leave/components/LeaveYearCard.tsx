@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '@/shared/components/confirm';
 import { OptionList } from '@/shared/components/OptionList';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { FormSection } from '@/shared/forms/FormSection';
 import { useUpdateCompanyMutation, type LeaveYear } from '@/store/api';
-import { useCurrentMember } from '@/store/useSession';
+import { useIsOwner } from '@/store/useSession';
 
 const LEAVE_YEARS: LeaveYear[] = ['calendar', 'financial'];
 
 /** The company's leave year, which only the owner can change. */
 export function LeaveYearCard({ leaveYear }: { leaveYear: LeaveYear }) {
   const { t } = useTranslation('leave');
-  const showError = useErrorToast();
-  const isOwner = useCurrentMember().appRole === 'owner';
+  const reportWrite = useReportedWrite();
+  const isOwner = useIsOwner();
   const [updateCompany] = useUpdateCompanyMutation();
 
   async function changeLeaveYear(selected: LeaveYear) {
@@ -25,10 +24,8 @@ export function LeaveYearCard({ leaveYear }: { leaveYear: LeaveYear }) {
       message: t('year.changeMessage', { period: t(`year.options.${selected}`) }),
       confirmLabel: t('year.change'),
     });
-    if (!isConfirmed) return;
-    const { error } = await updateCompany({ companyUpdate: { leaveYear: selected } });
-    if (error) showError(error);
-    else showToast(t('year.changed'));
+    if (isConfirmed)
+      await reportWrite(updateCompany({ companyUpdate: { leaveYear: selected } }), t('year.changed'));
   }
 
   return (

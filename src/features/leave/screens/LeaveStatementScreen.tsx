@@ -17,7 +17,7 @@ import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/format/useFormat';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useGetLeaveStatementQuery, useGetMemberQuery, type LeaveBalance } from '@/store/api';
-import { useCurrentMember } from '@/store/useSession';
+import { useCanManageMember, useCurrentMember } from '@/store/useSession';
 
 import { AdjustmentSheet } from '../components/AdjustmentSheet';
 import { StatementLineRow } from '../components/StatementLineRow';
@@ -27,6 +27,7 @@ import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
 export default function LeaveStatementScreen({ route }: ScreenProps<'LeaveStatement'>) {
   const { t } = useTranslation(['leave', 'common']);
   const caller = useCurrentMember();
+  const canManageMember = useCanManageMember();
   const { typeId, memberId = caller.id } = route.params;
   const isOwnLeave = memberId === caller.id;
   const [year, setYear] = useState<number>();
@@ -37,8 +38,9 @@ export default function LeaveStatementScreen({ route }: ScreenProps<'LeaveStatem
   // `data` outlives a change of year, so the switcher stays while the next statement loads.
   const period = query.data?.period;
   const statement = query.currentData;
-  const mayAdjust = caller.appRole === 'owner' || (caller.appRole === 'hr' && !isOwnLeave);
-  const canAdjust = mayAdjust && statement !== undefined && statement.summary.balance !== null;
+
+  const canAdjust =
+    canManageMember(memberId) && statement !== undefined && statement.summary.balance !== null;
 
   return (
     <Screen

@@ -1,30 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/shared/components/EmptyState';
-import { QueryState } from '@/shared/components/QueryState';
-import { Screen } from '@/shared/components/Screen';
-import { FormSkeleton } from '@/shared/components/Skeleton';
+import { selectItem } from '@/shared/components/queryResult';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useListLeaveTypesQuery } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 import { LeaveTypeForm } from '../components/LeaveTypeForm';
 
 export default function LeaveTypeFormScreen({ route }: ScreenProps<'LeaveTypeForm'>) {
+  const { t } = useTranslation('leave');
   const typeId = route.params?.typeId;
-  return typeId ? <StoredTypeForm typeId={typeId} /> : <LeaveTypeForm />;
-}
+  const query = useListLeaveTypesQuery(ALL_RECORDS, { skip: !typeId });
+  if (!typeId) return <LeaveTypeForm />;
 
-function StoredTypeForm({ typeId }: { typeId: string }) {
-  const { t } = useTranslation(['leave', 'errors']);
-  const query = useListLeaveTypesQuery({});
-  const leaveType = query.currentData?.items.find(({ id }) => id === typeId);
-
-  if (leaveType) return <LeaveTypeForm leaveType={leaveType} />;
   return (
-    <Screen narrow title={t('types.edit')}>
-      <QueryState query={query} skeleton={<FormSkeleton />}>
-        {() => <EmptyState illustration="search" title={t('errors:codes.NOT_FOUND')} />}
-      </QueryState>
-    </Screen>
+    <RecordLoader title={t('types.edit')} query={selectItem(query, typeId)}>
+      {(leaveType) => <LeaveTypeForm leaveType={leaveType} />}
+    </RecordLoader>
   );
 }

@@ -11,6 +11,7 @@ import { ListSkeleton } from '@/shared/components/Skeleton';
 import { useFormat } from '@/shared/format/useFormat';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useGetCompanyQuery, useListLeaveTypesQuery, type LeaveType } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 import { LeaveYearCard } from '../components/LeaveYearCard';
 import { useLeaveTypeName } from '../hooks/useLeaveTypeName';
@@ -19,7 +20,7 @@ export default function LeaveTypesScreen({ navigation }: ScreenProps<'LeaveTypes
   const { t } = useTranslation('leave');
   const { formatDays } = useFormat();
   const getTypeName = useLeaveTypeName();
-  const typesQuery = useListLeaveTypesQuery({});
+  const typesQuery = useListLeaveTypesQuery(ALL_RECORDS);
   const companyQuery = useGetCompanyQuery();
   const query = combineQueries({ types: typesQuery, company: companyQuery });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/shared/components/ActionSheet';
 import { confirmAction } from '@/shared/components/confirm';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { formatMoney } from '@/shared/format/money';
 import { useFormat } from '@/shared/format/useFormat';
 import {
@@ -11,9 +12,7 @@ import {
   type Advance,
   type AdvanceUpdate,
 } from '@/store/api';
-
-import { useCanChangePay } from '../hooks/useCanChangePay';
-import { useReportedWrite } from '../hooks/useReportedWrite';
+import { useCanManageMember } from '@/store/useSession';
 
 interface AdvanceMenuProps {
   advance: Advance;
@@ -26,7 +25,7 @@ export function AdvanceMenu({ advance, onChangeInstalment, onClose }: AdvanceMen
   const { t } = useTranslation('payroll');
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
-  const canChangePay = useCanChangePay();
+  const canChangePay = useCanManageMember();
   const reportWrite = useReportedWrite();
   const [updateAdvance] = useUpdateAdvanceMutation();
   const [deleteAdvance] = useDeleteAdvanceMutation();

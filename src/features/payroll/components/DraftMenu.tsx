@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/shared/components/ActionSheet';
 import { confirmAction } from '@/shared/components/confirm';
 import { IconButton } from '@/shared/components/IconButton';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { useFormat } from '@/shared/format/useFormat';
 import { useDiscardPayrollRunMutation, type PayrollRun } from '@/store/api';
 
 import type { DraftReview } from '../hooks/useDraftReview';
-import { useReportedWrite } from '../hooks/useReportedWrite';
 
 /** The header button that regenerates or discards a draft. */
 export function DraftMenu({ run, review }: { run: PayrollRun; review: DraftReview }) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 import type { PayrollRun } from '@/store/api';
-import { useCurrentMember } from '@/store/useSession';
+import { useIsOwner } from '@/store/useSession';
 
 import type { DraftReview } from '../hooks/useDraftReview';
 import { areRulesUnanswered } from '../reviewKinds';
@@ -15,7 +15,7 @@ import { FinaliseSheet } from './FinaliseSheet';
 export function FinaliseAction({ run, review }: { run: PayrollRun; review: DraftReview }) {
   const { t } = useTranslation('payroll');
   const navigation = useNavigation();
-  const isOwner = useCurrentMember().appRole === 'owner';
+  const isOwner = useIsOwner();
   const [isConfirming, setIsConfirming] = useState(false);
   const { negativeNetCount, slipCount } = run.totals;
   const findings = review.query.currentData;

@@ -5,6 +5,7 @@ import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { getCurrentMonth } from '@/shared/format/date';
 import { formatMoney, formatMoneyChange } from '@/shared/format/money';
 import { useFormat } from '@/shared/format/useFormat';
@@ -16,7 +17,6 @@ import {
   type ReviewKind,
 } from '@/store/api';
 
-import { useReportedWrite } from '../hooks/useReportedWrite';
 import { listReviewItems } from '../reviewKinds';
 
 interface FinaliseSheetProps {

@@ -18,7 +18,7 @@ export function NextPayrollCard({ due, runs }: { due: PayrollDue; runs: readonly
   const { t } = useTranslation('payroll');
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const [createRun, { isLoading }] = useCreatePayrollRunMutation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -28,7 +28,7 @@ export function NextPayrollCard({ due, runs }: { due: PayrollDue; runs: readonly
       const runId = existingRunId ?? (await createRun({ payrollRunInput: { month } }).unwrap()).id;
       navigation.navigate('PayrollRun', { runId });
     } catch (error) {
-      showErrorToast(error);
+      showError(error);
     }
   }
 

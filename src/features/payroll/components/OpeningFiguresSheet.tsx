@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { Button } from '@/shared/components/Button';
 import { showToast } from '@/shared/components/toast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { FormSheet } from '@/shared/forms/FormSheet';
 import { MoneyField } from '@/shared/forms/NumberField';
 import { requiredMoney } from '@/shared/forms/schemas';
@@ -12,8 +13,6 @@ import {
   useSaveOpeningFiguresMutation,
   type MemberOpeningFigures,
 } from '@/store/api';
-
-import { useReportedWrite } from '../hooks/useReportedWrite';
 
 export function OpeningFiguresSheet({
   entry,

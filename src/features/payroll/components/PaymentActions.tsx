@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/shared/components/ActionSheet';
 import { Button } from '@/shared/components/Button';
 import { confirmAction } from '@/shared/components/confirm';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { formatMoney } from '@/shared/format/money';
 import { useMarkPayslipsPaidMutation, type PayrollRun, type Payslip } from '@/store/api';
-
-import { useReportedWrite } from '../hooks/useReportedWrite';
 
 /** The pinned button of a finalised run that has slips not yet marked as paid. */
 export function MarkAllPaidButton({ run }: { run: PayrollRun }) {

@@ -6,10 +6,10 @@ import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { spacing } from '@/shared/theme/tokens';
 import { useApplyPayrollFixMutation, type ReviewItem } from '@/store/api';
 
-import { useReportedWrite } from '../hooks/useReportedWrite';
 import { useReviewItem, type ProposedFix } from '../hooks/useReviewItem';
 import type { ListedReviewKind } from '../reviewKinds';
 

@@ -5,11 +5,11 @@ import { QueryState } from '@/shared/components/QueryState';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { ListSkeleton } from '@/shared/components/Skeleton';
 import { Stack } from '@/shared/components/Stack';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { useErrorText } from '@/shared/i18n/useErrorText';
 import type { PayrollReview } from '@/store/api';
 
 import type { DraftReview } from '../hooks/useDraftReview';
-import { useReportedWrite } from '../hooks/useReportedWrite';
 import { ReviewGroupCard } from './ReviewGroupCard';
 import { RulesNotice } from './RulesNotice';
 

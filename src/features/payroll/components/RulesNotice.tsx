@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/shared/components/Notice';
-import { useCurrentMember } from '@/store/useSession';
+import { useIsOwner } from '@/store/useSession';
 
 /** Says that "Your payroll rules" is unanswered, which only the owner can change. */
 export function RulesNotice() {
   const { t } = useTranslation('payroll');
   const navigation = useNavigation();
-  const isOwner = useCurrentMember().appRole === 'owner';
+  const isOwner = useIsOwner();
   const action = { label: t('review.answerRules'), onPress: () => navigation.navigate('PayrollRules') };
 
   return (

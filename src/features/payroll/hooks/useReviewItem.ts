@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/shared/format/money';
 import { useFormat } from '@/shared/format/useFormat';
 import type { PayrollFixAction, ReviewItem } from '@/store/api';
+import { useCanManageMember } from '@/store/useSession';
 
 import type { ListedReviewKind } from '../reviewKinds';
-import { useCanChangePay } from './useCanChangePay';
 
 export interface ProposedFix {
   label: string;
@@ -21,7 +21,7 @@ export function useReviewItem(kind: ListedReviewKind, item: ReviewItem) {
   const { formatDateWithWeekday, formatDayAndMonth, formatDays, formatDuration } = useFormat();
   const navigation = useNavigation();
   const { memberId, payslipId, count = 0, amount: paise = 0, swapDate } = item;
-  const canChangePay = useCanChangePay()(memberId);
+  const canChangePay = useCanManageMember()(memberId);
   const date = item.date ? formatDateWithWeekday(item.date) : '';
   const amount = formatMoney(Math.abs(paise));
   const previous = formatMoney(item.previousAmount ?? 0);

@@ -15,7 +15,7 @@ import { TextField } from '@/shared/forms/TextField';
 import { useAppForm } from '@/shared/forms/useAppForm';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useCreateAdvanceMutation } from '@/store/api';
-import { useCurrentMember } from '@/store/useSession';
+import { useCanManageMember, useCurrentMember } from '@/store/useSession';
 
 import { createRupeeSchema, describeRepayment } from '../advanceForm';
 
@@ -24,6 +24,7 @@ const MAX_NOTE_LENGTH = 60;
 export default function AdvanceFormScreen({ navigation, route }: ScreenProps<'AdvanceForm'>) {
   const { t } = useTranslation('payroll');
   const currentMember = useCurrentMember();
+  const canManageMember = useCanManageMember();
   const [createAdvance] = useCreateAdvanceMutation();
   const today = getToday();
 
@@ -69,7 +70,7 @@ export default function AdvanceFormScreen({ navigation, route }: ScreenProps<'Ad
               label={t('run.employee')}
               value={field.value}
               error={fieldState.error?.message}
-              excludedId={currentMember.appRole === 'owner' ? undefined : currentMember.id}
+              excludedId={canManageMember(currentMember.id) ? undefined : currentMember.id}
               onChange={(member) => field.onChange(member.id)}
             />
           )}

@@ -14,14 +14,14 @@ import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import { formatMoney } from '@/shared/format/money';
 import { api, type MemberOpeningFigures } from '@/store/api';
 import { usePagedList } from '@/store/usePagedList';
+import { useCanManageMember } from '@/store/useSession';
 
 import { NoSalaries } from '../components/NoSalaries';
 import { OpeningFiguresSheet } from '../components/OpeningFiguresSheet';
-import { useCanChangePay } from '../hooks/useCanChangePay';
 
 export default function OpeningFiguresScreen() {
   const { t } = useTranslation('payroll');
-  const canChangePay = useCanChangePay();
+  const canChangePay = useCanManageMember();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedList(api.endpoints.listOpeningFigures, { search: search || undefined });

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { combineQueries } from '@/shared/components/queryResult';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { showToast } from '@/shared/components/toast';
+import { getLatest } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
 import { FormScreen } from '@/shared/forms/FormScreen';
 import { FormSection } from '@/shared/forms/FormSection';
@@ -25,7 +26,6 @@ import {
 
 import { ContributionSections } from '../components/ContributionSections';
 import { ProfessionalTaxSection } from '../components/ProfessionalTaxSection';
-import { getLaterMonth } from '../getLaterMonth';
 import { createRatesSchema, getRatesDefaults, toSettingsInput } from '../ratesForm';
 
 export default function PayrollRatesScreen() {
@@ -36,7 +36,7 @@ export default function PayrollRatesScreen() {
   });
 
   return (
-    <RecordLoader title={t('rates.title')} query={query} record={query.currentData}>
+    <RecordLoader title={t('rates.title')} query={query}>
       {({ rules, history }) => <RatesEditor rules={rules} history={history.items} />}
     </RecordLoader>
   );
@@ -53,7 +53,7 @@ function RatesEditor({ rules, history }: { rules: PayrollRules; history: readonl
   const professionalTax = latest?.professionalTax.customised
     ? latest.professionalTax
     : rules.settings.professionalTax;
-  const defaultMonth = getLaterMonth(rules.firstOpenMonth, latest?.effectiveMonth ?? '');
+  const defaultMonth = getLatest(rules.firstOpenMonth, latest?.effectiveMonth ?? '');
 
   const form = useAppForm({
     schema: createRatesSchema(t),

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { Notice } from '@/shared/components/Notice';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { Screen } from '@/shared/components/Screen';
 import { showToast } from '@/shared/components/toast';
 import { formatMoney } from '@/shared/format/money';
@@ -10,16 +10,16 @@ import { FormScreen } from '@/shared/forms/FormScreen';
 import { useAppForm } from '@/shared/forms/useAppForm';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useGetPayslipQuery, useUpdatePayslipMutation, type Payslip } from '@/store/api';
+import { useCanManageMember } from '@/store/useSession';
 
 import { AdditionLines, DeductionLines } from '../components/RowLines';
 import { RowOverrides } from '../components/RowOverrides';
 import { RowSummary } from '../components/RowSummary';
-import { useCanChangePay } from '../hooks/useCanChangePay';
 import { createRowSchema, getRowDefaults, toPayslipUpdate } from '../rowForm';
 
 export default function PayrollRowScreen({ route }: ScreenProps<'PayrollRow'>) {
   const { t } = useTranslation('payroll');
-  const canChangePay = useCanChangePay();
+  const canChangePay = useCanManageMember();
   const query = useGetPayslipQuery({ id: route.params.payslipId });
 
   function renderRow(slip: Payslip) {
@@ -36,7 +36,7 @@ export default function PayrollRowScreen({ route }: ScreenProps<'PayrollRow'>) {
   }
 
   return (
-    <RecordLoader title={t('row.title')} query={query} record={query.currentData}>
+    <RecordLoader title={t('row.title')} query={query}>
       {renderRow}
     </RecordLoader>
   );

@@ -5,12 +5,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { RecordLoader } from '@/features/settings/components/RecordLoader';
 import { Notice } from '@/shared/components/Notice';
 import { QueryState } from '@/shared/components/QueryState';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { CardSkeleton } from '@/shared/components/Skeleton';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
+import { getLatest } from '@/shared/format/date';
 import { ChoiceField } from '@/shared/forms/ChoiceField';
 import { FormScreen } from '@/shared/forms/FormScreen';
 import { FormSection } from '@/shared/forms/FormSection';
@@ -23,7 +24,6 @@ import {
   type RuleSet,
 } from '@/store/api';
 
-import { getLaterMonth } from '../getLaterMonth';
 import { useRuleSetOptions } from '../hooks/useRuleSetOptions';
 
 export default function PayrollRulesScreen() {
@@ -31,7 +31,7 @@ export default function PayrollRulesScreen() {
   const query = useGetPayrollRulesQuery({});
 
   return (
-    <RecordLoader title={t('rules.title')} query={query} record={query.currentData}>
+    <RecordLoader title={t('rules.title')} query={query}>
       {(rules) => <RulesForm rules={rules} />}
     </RecordLoader>
   );
@@ -62,9 +62,7 @@ function RulesForm({ rules }: { rules: PayrollRules }) {
       ruleSet: answered ? settings.ruleSet : 'labourCode',
     },
     onSubmit: async (values) => {
-      const effectiveMonth = answered
-        ? getLaterMonth(firstOpenMonth, settings.effectiveMonth)
-        : firstOpenMonth;
+      const effectiveMonth = answered ? getLatest(firstOpenMonth, settings.effectiveMonth) : firstOpenMonth;
       await saveSettings({ payrollSettingsInput: { ...values, effectiveMonth } }).unwrap();
       showToast(t('rules.saved'));
       navigation.goBack();

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { FinalisedRunActions } from '@/features/payslips/components/FinalisedRunActions';
 import { HeaderBlock } from '@/shared/components/HeaderBlock';
 import { ListScreen } from '@/shared/components/ListScreen';
-import { QueryState } from '@/shared/components/QueryState';
-import { Screen } from '@/shared/components/Screen';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { SearchField } from '@/shared/components/SearchField';
 import { SectionHeading } from '@/shared/components/SectionHeading';
+import { ListSkeleton } from '@/shared/components/Skeleton';
 import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { api, useGetPayrollRunQuery, type PayrollRun, type Payslip } from '@/store/api';
 import { usePagedList } from '@/store/usePagedList';
+import { useCanManageMember } from '@/store/useSession';
 
 import { CostBreakdown } from '../components/CostBreakdown';
 import { DraftMenu } from '../components/DraftMenu';
@@ -22,7 +23,6 @@ import { FinalisedSlipSheet, MarkAllPaidButton } from '../components/PaymentActi
 import { ReviewList } from '../components/ReviewList';
 import { RunHeader } from '../components/RunHeader';
 import { getSlipColumns, SlipRow } from '../components/SlipRow';
-import { useCanChangePay } from '../hooks/useCanChangePay';
 import { useDraftReview } from '../hooks/useDraftReview';
 
 /** A team smaller than this fits on a screen or two, and needs no search. */
@@ -32,18 +32,17 @@ export default function PayrollRunScreen({ route }: ScreenProps<'PayrollRun'>) {
   const { t } = useTranslation('payroll');
   const query = useGetPayrollRunQuery({ id: route.params.runId });
 
-  if (query.currentData) return <LoadedRun run={query.currentData} refetchRun={query.refetch} />;
   return (
-    <Screen header={<HeaderBlock title={t('runs.title')} />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <RecordLoader header={<HeaderBlock title={t('runs.title')} />} query={query} skeleton={<ListSkeleton />}>
+      {(run) => <LoadedRun run={run} refetchRun={query.refetch} />}
+    </RecordLoader>
   );
 }
 
 function LoadedRun({ run, refetchRun }: { run: PayrollRun; refetchRun: () => unknown }) {
   const { t } = useTranslation('payroll');
   const navigation = useNavigation();
-  const canChangePay = useCanChangePay();
+  const canChangePay = useCanManageMember();
   const isDraft = run.status === 'draft';
   const { slipCount } = run.totals;
   const review = useDraftReview(run.id, isDraft);

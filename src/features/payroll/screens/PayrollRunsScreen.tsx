@@ -17,7 +17,7 @@ import { useFormat } from '@/shared/format/useFormat';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { api, useGetPayrollDueQuery, useGetPayrollRulesQuery, type PayrollRun } from '@/store/api';
 import { usePagedList } from '@/store/usePagedList';
-import { useCurrentMember } from '@/store/useSession';
+import { useIsOwner } from '@/store/useSession';
 
 import { NextPayrollCard } from '../components/NextPayrollCard';
 import { RulesNotice } from '../components/RulesNotice';
@@ -26,7 +26,7 @@ import { RunStatusPill } from '../components/RunStatusPill';
 export default function PayrollRunsScreen({ navigation }: ScreenProps<'PayrollRuns'>) {
   const { t } = useTranslation('payroll');
   const { formatMonth } = useFormat();
-  const isOwner = useCurrentMember().appRole === 'owner';
+  const isOwner = useIsOwner();
   const runs = usePagedList(api.endpoints.listPayrollRuns, {});
   const due = useGetPayrollDueQuery();
   const { currentData: rules } = useGetPayrollRulesQuery({});

@@ -9,12 +9,12 @@ import { ListRow } from '@/shared/components/ListRow';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
+import { useFileDelivery, type Delivery } from '@/shared/components/useFileDelivery';
 import { formatMoney } from '@/shared/format/money';
 import { spacing } from '@/shared/theme/tokens';
 import type { PayrollExport } from '@/store/api';
 import { useFileTransfer } from '@/store/useFileTransfer';
 
-import { useFileDelivery, type Delivery } from '../hooks/useFileDelivery';
 import { isFixable, OmissionsSheet } from './OmissionsSheet';
 
 export function ExportRow({ runId, file }: { runId: string; file: PayrollExport }) {

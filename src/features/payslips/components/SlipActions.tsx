@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/useAdapters';
 import { Button } from '@/shared/components/Button';
 import { Row } from '@/shared/components/Stack';
+import { useFileDelivery } from '@/shared/components/useFileDelivery';
 import type { PayslipDocument } from '@/store/api';
 import { useFileTransfer } from '@/store/useFileTransfer';
 
-import { useFileDelivery } from '../hooks/useFileDelivery';
 import { renderSlipHtml } from '../renderSlipHtml';
 
 export function SlipActions({ payslipId, slip }: { payslipId: string; slip: PayslipDocument }) {

@@ -16,7 +16,7 @@ import { selectLanguage } from '@/store/settingsSlice';
 export function HolidaySuggestions({ year }: { year: number }) {
   const { t } = useTranslation(['settings', 'common']);
   const { formatDateWithWeekday } = useFormat();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const language = useAppSelector(selectLanguage);
   const { currentData, isFetching } = useListHolidaySuggestionsQuery({ year, language });
   const [createHoliday] = useCreateHolidayMutation();
@@ -30,7 +30,7 @@ export function HolidaySuggestions({ year }: { year: number }) {
       await Promise.all(holidays.map((holidayInput) => createHoliday({ holidayInput }).unwrap()));
       showToast(t('holiday.added', { count: holidays.length }));
     } catch (error) {
-      showErrorToast(error);
+      showError(error);
     } finally {
       setIsAdding(false);
     }

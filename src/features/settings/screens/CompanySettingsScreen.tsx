@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { showToast } from '@/shared/components/toast';
 import { ChoiceField } from '@/shared/forms/ChoiceField';
 import { FormScreen } from '@/shared/forms/FormScreen';
@@ -15,14 +16,13 @@ import { useAppDispatch } from '@/store/hooks';
 import { refreshSession } from '@/store/sessionActions';
 
 import { CompanyFields, TaxNumberSection } from '../components/CompanyFields';
-import { RecordLoader } from '../components/RecordLoader';
 import { createCompanySettingsSchema } from '../schemas';
 
 export default function CompanySettingsScreen() {
   const { t } = useTranslation('settings');
   const query = useGetCompanyQuery();
   return (
-    <RecordLoader title={t('company.title')} query={query} record={query.currentData}>
+    <RecordLoader title={t('company.title')} query={query}>
       {(company) => <CompanyForm company={company} />}
     </RecordLoader>
   );

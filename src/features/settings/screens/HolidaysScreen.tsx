@@ -7,13 +7,13 @@ import { YearSwitcher } from '@/shared/components/YearSwitcher';
 import { getToday, getYear } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
 import { useDeleteHolidayMutation, useListHolidaysQuery, type Holiday } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 import { useIsManager } from '@/store/useSession';
 
 import { DateTile } from '../components/DateTile';
 import { HolidaySheet } from '../components/HolidaySheet';
 import { HolidaySuggestions } from '../components/HolidaySuggestions';
 import { RecordCard } from '../components/RecordCard';
-import { ALL_RECORDS } from '../listArguments';
 
 export default function HolidaysScreen() {
   const { t } = useTranslation('settings');

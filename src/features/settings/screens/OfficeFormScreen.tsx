@@ -3,6 +3,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { selectItem } from '@/shared/components/queryResult';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { showToast } from '@/shared/components/toast';
 import { FormScreen } from '@/shared/forms/FormScreen';
 import { useAppForm } from '@/shared/forms/useAppForm';
@@ -13,11 +15,10 @@ import {
   useUpdateOfficeMutation,
   type Office,
 } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 import { OfficeFields } from '../components/OfficeFields';
-import { RecordLoader } from '../components/RecordLoader';
 import { formatCoordinates } from '../coordinates';
-import { ALL_RECORDS } from '../listArguments';
 import { createOfficeSchema, RADIUS_M } from '../schemas';
 
 export default function OfficeFormScreen({ route }: ScreenProps<'OfficeForm'>) {
@@ -27,11 +28,7 @@ export default function OfficeFormScreen({ route }: ScreenProps<'OfficeForm'>) {
   if (!officeId) return <OfficeForm />;
 
   return (
-    <RecordLoader
-      title={t('office.edit')}
-      query={query}
-      record={query.currentData?.items.find(({ id }) => id === officeId)}
-    >
+    <RecordLoader title={t('office.edit')} query={selectItem(query, officeId)}>
       {(office) => <OfficeForm office={office} />}
     </RecordLoader>
   );

@@ -7,9 +7,9 @@ import { ListSkeleton } from '@/shared/components/Skeleton';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/format/useFormat';
 import { useDeleteOfficeMutation, useListOfficesQuery } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
 import { RecordCard } from '../components/RecordCard';
-import { ALL_RECORDS } from '../listArguments';
 
 export default function OfficesScreen() {
   const { t } = useTranslation('settings');

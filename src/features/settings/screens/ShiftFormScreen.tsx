@@ -3,6 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/shared/components/Notice';
+import { selectItem } from '@/shared/components/queryResult';
+import { RecordLoader } from '@/shared/components/RecordLoader';
 import { showToast } from '@/shared/components/toast';
 import { getToday } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
@@ -16,9 +18,8 @@ import { TimeField } from '@/shared/forms/TimeField';
 import { useAppForm } from '@/shared/forms/useAppForm';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useCreateShiftMutation, useListShiftsQuery, useUpdateShiftMutation, type Shift } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 
-import { RecordLoader } from '../components/RecordLoader';
-import { ALL_RECORDS } from '../listArguments';
 import { createShiftSchema } from '../schemas';
 import { getShiftMinutes, isNightShift } from '../shiftTimes';
 
@@ -39,11 +40,7 @@ export default function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
   if (!shiftId) return <ShiftForm />;
 
   return (
-    <RecordLoader
-      title={t('shift.edit')}
-      query={query}
-      record={query.currentData?.items.find(({ id }) => id === shiftId)}
-    >
+    <RecordLoader title={t('shift.edit')} query={selectItem(query, shiftId)}>
       {(shift) => <ShiftForm shift={shift} />}
     </RecordLoader>
   );

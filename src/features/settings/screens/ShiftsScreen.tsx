@@ -11,16 +11,16 @@ import { formatDate, formatTimeRange, getToday } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
 import { spacing } from '@/shared/theme/tokens';
 import { useDeleteShiftMutation, useListShiftsQuery, type Shift } from '@/store/api';
-import { useCurrentMember } from '@/store/useSession';
+import { ALL_RECORDS } from '@/store/pageLimits';
+import { useIsOwner } from '@/store/useSession';
 
 import { RecordCard } from '../components/RecordCard';
-import { ALL_RECORDS } from '../listArguments';
 import { isNightShift } from '../shiftTimes';
 
 export default function ShiftsScreen() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const isOwner = useCurrentMember().appRole === 'owner';
+  const isOwner = useIsOwner();
   const query = useListShiftsQuery(ALL_RECORDS);
 
   return (

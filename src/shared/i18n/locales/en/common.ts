@@ -24,6 +24,7 @@ export default {
   languages: { en: 'English', hi: 'हिन्दी' },
   roles: { owner: 'Owner', hr: 'HR', employee: 'Employee' },
   states: {
+    fileSaved: 'Saved {{name}}',
     loading: 'Loading',
     saved: 'Saved',
     errorTitle: 'This could not be loaded',

@@ -56,6 +56,10 @@ export default {
     emptyMessage: 'Add people one by one, or all at once from the Excel sheet you already have.',
     clearFilters: 'Show everyone',
   },
+  memberPicker: {
+    search: 'Search by name or mobile',
+    more: 'Search to find the others.',
+  },
   contact: {
     call: 'Call',
     email: 'Send e-mail',

@@ -132,8 +132,4 @@ export default {
     holiday: 'Holiday',
     nobodyAway: 'Nobody is on leave',
   },
-  memberPicker: {
-    search: 'Search by name or mobile',
-    more: 'Search to find the others.',
-  },
 };

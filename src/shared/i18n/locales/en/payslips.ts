@@ -1,5 +1,4 @@
 export default {
-  fileSaved: 'Saved {{name}}',
   salary: { title: 'Salary', subtitle: 'Your paid days and salary slips' },
   soFar: {
     title: '{{month}} so far',

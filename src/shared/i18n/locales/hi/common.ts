@@ -24,6 +24,7 @@ export default {
   languages: { en: 'English', hi: 'हिन्दी' },
   roles: { owner: 'मालिक', hr: 'HR', employee: 'कर्मचारी' },
   states: {
+    fileSaved: '{{name}} सेव हो गई',
     loading: 'लोड हो रहा है',
     saved: 'सेव हो गया',
     errorTitle: 'जानकारी लोड नहीं हो पाई',

@@ -56,6 +56,10 @@ export default {
     emptyMessage: 'एक-एक करके जोड़ें, या अपनी Excel शीट से सबको एक साथ।',
     clearFilters: 'सबको दिखाएँ',
   },
+  memberPicker: {
+    search: 'नाम या मोबाइल से खोजें',
+    more: 'बाकी लोगों के लिए खोजें।',
+  },
   contact: {
     call: 'कॉल करें',
     email: 'ई-मेल भेजें',

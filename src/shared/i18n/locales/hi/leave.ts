@@ -132,8 +132,4 @@ export default {
     holiday: 'त्योहार की छुट्टी',
     nobodyAway: 'कोई छुट्टी पर नहीं है',
   },
-  memberPicker: {
-    search: 'नाम या मोबाइल से खोजें',
-    more: 'बाकी लोगों के लिए खोजें।',
-  },
 };

@@ -1,5 +1,4 @@
 export default {
-  fileSaved: '{{name}} सेव हो गई',
   salary: { title: 'वेतन', subtitle: 'आपके वेतन के दिन और वेतन पर्चियाँ' },
   soFar: {
     title: '{{month}} में अब तक',

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { showToast } from './toast';
+import { useErrorToast } from './useErrorToast';
 
 /** Returns a function that awaits a write, shows its outcome in a toast, and resolves to whether it succeeded. */
 export function useReportedWrite() {
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   return useCallback(
     async (request: { unwrap: () => Promise<unknown> }, successMessage: string): Promise<boolean> => {
       try {
@@ -13,10 +13,10 @@ export function useReportedWrite() {
         showToast(successMessage);
         return true;
       } catch (error) {
-        showErrorToast(error);
+        showError(error);
         return false;
       }
     },
-    [showErrorToast],
+    [showError],
   );
 }

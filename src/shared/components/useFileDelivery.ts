@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { FileContent } from '@/adapters/files';
 import { useAdapters } from '@/adapters/useAdapters';
-import { showToast } from '@/shared/components/toast';
-import { useErrorText } from '@/shared/i18n/useErrorText';
+
+import { showToast } from './toast';
+import { useErrorToast } from './useErrorToast';
 
 export type Delivery = 'save' | 'share';
 
 /** Saves or shares a file that takes time to produce, and reports the result in a toast. */
 export function useFileDelivery() {
-  const { t } = useTranslation('payslips');
+  const { t } = useTranslation('common');
   const { files } = useAdapters();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const [activeDelivery, setActiveDelivery] = useState<Delivery | null>(null);
 
   async function deliverFile(delivery: Delivery, createFile: () => Promise<FileContent>) {
@@ -20,9 +21,9 @@ export function useFileDelivery() {
     try {
       const file = await createFile();
       const outcome = await (delivery === 'save' ? files.saveFile(file) : files.shareFile(file));
-      if (outcome === 'saved') showToast(t('fileSaved', { name: file.name }));
+      if (outcome === 'saved') showToast(t('states.fileSaved', { name: file.name }));
     } catch (error) {
-      showToast(getErrorText(error), 'danger');
+      showError(error);
     } finally {
       setActiveDelivery(null);
     }

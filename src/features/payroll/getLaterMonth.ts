@@ -1,3 +1,0 @@
-export function getLaterMonth(first: string, second: string): string {
-  return first > second ? first : second;
-}

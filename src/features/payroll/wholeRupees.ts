@@ -1,5 +1,0 @@
-const PAISE_PER_RUPEE = 100;
-
-export function isWholeRupees(paise: number): boolean {
-  return paise % PAISE_PER_RUPEE === 0;
-}
