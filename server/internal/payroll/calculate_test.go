@@ -68,6 +68,7 @@ func TestPayableDaysFollowEachStatus(t *testing.T) {
 		"paid half leave, absent":         {attendance.Day{Status: onLeave, Leave: paidHalf, IsOtherHalfAbsent: true}, 29.5},
 		"unpaid half leave, worked":       {attendance.Day{Status: onLeave, Leave: unpaidHalf, HasPunches: true}, 29.5},
 		"unpaid half leave, absent":       {attendance.Day{Status: onLeave, Leave: unpaidHalf, IsOtherHalfAbsent: true}, 29},
+		"unpaid half leave, corrected":    {attendance.Day{Status: api.AttendanceStatusHalfDay, Leave: unpaidHalf, IsCorrected: true}, 29.5},
 	} {
 		t.Run(name, func(t *testing.T) {
 			input := newInput("2026-06", newSalary(20_000, 10_000))

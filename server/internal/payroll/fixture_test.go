@@ -64,6 +64,12 @@ func (f fixture) markJunePresent(memberID uuid.UUID, exceptions ...string) {
 	f.markDays(memberID, "present", dates...)
 }
 
+// approveCorrectionRequest records that employee worked from inTime to the end of the shift.
+func (f fixture) approveCorrectionRequest(employee *apitest.Client, date, inTime string) {
+	request := apitest.Decode[api.CorrectionRequest](employee.RequestCorrection(date, JSON{"inTime": inTime, "outTime": "18:30"}))
+	f.owner.Post("/correction-requests/"+request.ID.String()+"/decision", JSON{"status": "approved"}).RequireSuccess()
+}
+
 func (f fixture) deactivate(memberID uuid.UUID, lastWorkingDay string) {
 	f.owner.Post("/members/"+memberID.String()+"/deactivation", JSON{"lastWorkingDay": lastWorkingDay}).RequireSuccess()
 }

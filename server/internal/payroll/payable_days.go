@@ -18,10 +18,7 @@ func countAttendance(days []attendance.Day, halfDayIsHalfPay bool) Attendance {
 		case api.AttendanceStatusPresent, api.AttendanceStatusLate:
 			counts.WorkedDays += FullDay
 		case api.AttendanceStatusHalfDay:
-			counts.WorkedDays += halfDay
-			if halfDayIsHalfPay {
-				counts.addUnpaidDay(day.Date, api.UnpaidReasonHalfDay, halfDay)
-			}
+			counts.addHalfDay(day, halfDayIsHalfPay)
 		case api.AttendanceStatusAbsent:
 			counts.addUnpaidDay(day.Date, api.UnpaidReasonAbsent, FullDay)
 		case api.AttendanceStatusOnLeave:
@@ -39,21 +36,36 @@ func countAttendance(days []attendance.Day, halfDayIsHalfPay bool) Attendance {
 	return counts
 }
 
+// addHalfDay pays the other half as leave where a correction has left half a day of it in place.
+func (a *Attendance) addHalfDay(day *attendance.Day, halfDayIsHalfPay bool) {
+	a.WorkedDays += halfDay
+	switch {
+	case day.Leave.IsHalfDay:
+		a.addLeaveDays(day, halfDay)
+	case halfDayIsHalfPay:
+		a.addUnpaidDay(day.Date, api.UnpaidReasonHalfDay, halfDay)
+	}
+}
+
 func (a *Attendance) addLeave(day *attendance.Day) {
 	length := FullDay
 	if day.Leave.IsHalfDay {
 		length = halfDay
 	}
-	if day.Leave.IsPaid {
-		a.PaidLeaveDays += length
-	} else {
-		a.addUnpaidDay(day.Date, api.UnpaidReasonUnpaidLeave, length)
-	}
+	a.addLeaveDays(day, length)
 	switch {
 	case day.IsOtherHalfAbsent:
 		a.addUnpaidDay(day.Date, api.UnpaidReasonAbsent, halfDay)
 	case day.Leave.IsHalfDay && day.HasPunches:
 		a.WorkedDays += halfDay
+	}
+}
+
+func (a *Attendance) addLeaveDays(day *attendance.Day, length HalfDays) {
+	if day.Leave.IsPaid {
+		a.PaidLeaveDays += length
+	} else {
+		a.addUnpaidDay(day.Date, api.UnpaidReasonUnpaidLeave, length)
 	}
 }
 

@@ -78,11 +78,11 @@ func (r rowReview) inspectDays() {
 	absences := r.findDates(func(day *attendance.Day) bool { return day.Status == api.AttendanceStatusAbsent })
 	for index := range r.Days {
 		day := &r.Days[index]
-		if day.IsCorrected || !day.HasEnded {
+		if !day.HasEnded {
 			continue
 		}
 		isOffDay := day.Status == api.AttendanceStatusWeekOff || day.Status == api.AttendanceStatusHoliday
-		if day.Status == api.AttendanceStatusHalfDay && day.WorkedMin < minWorkedMin {
+		if day.Status == api.AttendanceStatusHalfDay && !day.IsCorrected && day.WorkedMin < minWorkedMin {
 			r.add(api.ReviewKindShortDay, api.ReviewItem{Date: new(day.Date), Count: new(day.WorkedMin)})
 		} else if isOffDay && day.WorkedMin >= minWorkedMin && !r.paysExtraDay(day.Date) {
 			absences = r.addOffDayWork(day.Date, absences)

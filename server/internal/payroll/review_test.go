@@ -147,6 +147,18 @@ func TestWeekOffWorkIsPaidOnce(t *testing.T) {
 	assert.Equal(t, 1_000*rupee, f.owner.GetRunSlip(slip.RunID, slip.MemberID).Arrears)
 }
 
+func TestWeekOffWorkIsProposedAfterItsTimesAreCorrected(t *testing.T) {
+	f := newFixture(t)
+	employee := f.addEmployee()
+	f.endJune()
+	f.approveCorrectionRequest(employee, "2026-06-07", "09:30")
+
+	items := f.listReviewItems(f.owner.MustCreateRun("2026-06").ID, api.ReviewKindOffDayWork)
+
+	require.Len(t, items, 1)
+	assert.Equal(t, "2026-06-07", items[0].Date.String())
+}
+
 func TestTDSBehindTheProjectionIsUpdatedFromThisMonthOn(t *testing.T) {
 	f := newFixture(t)
 	memberID := f.addMember(completeDetails, JSON{"salary": JSON{"basic": monthlyPay}})

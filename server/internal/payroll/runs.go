@@ -79,9 +79,16 @@ func (s *Service) RegenerateRun(ctx context.Context, actor access.Actor, runID u
 	return s.GetRun(ctx, actor, runID)
 }
 
-// DiscardRun deletes a draft with its slips and edits.
+// DiscardRun deletes a draft with its slips and edits. HR gets FORBIDDEN once someone has edited their own row.
 func (s *Service) DiscardRun(ctx context.Context, actor access.Actor, runID uuid.UUID) error {
 	return s.writeDraft(ctx, actor, runID, func(ctx context.Context, run *Run) error {
+		ownEdits, err := s.loadEdits(ctx, run, []uuid.UUID{actor.MemberID})
+		if err != nil {
+			return err
+		}
+		if len(ownEdits) > 0 && !actor.IsOwner() {
+			return apperror.Forbidden("discarding the draft would delete the edits of the calling member's row")
+		}
 		if err := s.deps.DB.InCompany(ctx, actor.CompanyID).Delete(run).Error; err != nil {
 			return err
 		}

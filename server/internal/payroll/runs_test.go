@@ -106,6 +106,30 @@ func TestHRCannotEditTheirOwnRow(t *testing.T) {
 	hr.Patch(getSlipPath(f.draftSlip("2026-06", hr.GetMemberID())), JSON{"arrears": rupee}).RequireError(api.ErrorCodeForbidden)
 }
 
+func TestHRCannotDiscardTheOwnersEditOfTheirRow(t *testing.T) {
+	f := newFixture(t)
+	hr := f.owner.MustAddHR(JSON{"salary": standardSalary})
+	slip := f.editSlip(f.draftSlip("2026-06", hr.GetMemberID()), JSON{"otherDeductions": []JSON{{"label": "Loan", "amount": 500 * rupee}}})
+
+	hr.Delete(getRunPath(slip.RunID)).RequireError(api.ErrorCodeForbidden)
+}
+
+func TestHalfDayLeaveDecidesPayAfterACorrectionRequest(t *testing.T) {
+	for typeName, expectedDays := range map[string]float64{"Casual": 30, "Unpaid": 29.5} {
+		t.Run(typeName, func(t *testing.T) {
+			f := newFixture(t)
+			employee := f.addEmployee()
+			f.owner.MustSavePayrollSettings("2026-06", JSON{"halfDayIsHalfPay": true})
+			f.owner.MustRecordLeave(employee.GetMemberID(), typeName, "2026-06-01", "2026-06-01", JSON{"halfDay": true})
+			f.SetNow("2026-06-02 10:00")
+
+			f.approveCorrectionRequest(employee, "2026-06-01", "14:00")
+
+			assert.Equal(t, expectedDays, f.draftSlip("2026-06", employee.GetMemberID()).PayableDays)
+		})
+	}
+}
+
 func TestRegenerationKeepsManualLinesAndSlipIDs(t *testing.T) {
 	f := newFixture(t)
 	memberID := f.addMember()
