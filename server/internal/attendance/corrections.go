@@ -12,7 +12,6 @@ import (
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/civil"
-	"kaamkaaj/internal/leave"
 	"kaamkaaj/internal/member"
 	"kaamkaaj/internal/optional"
 	"kaamkaaj/internal/textinput"
@@ -23,7 +22,7 @@ const maxCorrectionSpanDays = 62
 
 // CorrectDays sets the status of each item, all or none, and audits each day's values before and after.
 // The caller must be a manager. It joins the transaction in ctx.
-// It refuses with FORBIDDEN for HR's own day, NOT_EMPLOYED_ON_DATE or ATTENDANCE_IN_FUTURE.
+// It refuses with FORBIDDEN for HR's own day, NOT_EMPLOYED_ON_DATE, ATTENDANCE_IN_FUTURE or INSUFFICIENT_BALANCE.
 func (s *Service) CorrectDays(ctx context.Context, actor access.Actor, batch api.CorrectionBatch) error {
 	if err := validateCorrections(batch.Items); err != nil {
 		return err
@@ -57,7 +56,10 @@ func (s *Service) CorrectDays(ctx context.Context, actor access.Actor, batch api
 			}
 			memberIDs[index] = person.ID
 		}
-		if err := s.deps.DB.Session(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(corrections).Error; err != nil {
+		err = s.writeCorrections(ctx, records, func() error {
+			return s.deps.DB.Session(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(corrections).Error
+		})
+		if err != nil {
 			return err
 		}
 		s.publishCorrection(ctx, actor.CompanyID, memberIDs...)
@@ -66,13 +68,17 @@ func (s *Service) CorrectDays(ctx context.Context, actor access.Actor, batch api
 }
 
 // RemoveCorrection lets the day's punches decide it again. The caller must be a manager.
+// It refuses with INSUFFICIENT_BALANCE when the leave that the correction gave back has been spent.
 func (s *Service) RemoveCorrection(ctx context.Context, actor access.Actor, key api.AttendanceDayKey) error {
 	return s.runManagerWrite(ctx, actor, func(ctx context.Context) error {
 		input, records, err := s.loadReviewedDay(ctx, actor, key)
 		if err != nil || input.Override == nil {
 			return err
 		}
-		if err := s.queryCorrections(ctx, actor.CompanyID, []uuid.UUID{key.MemberID}, key.Date, key.Date).Delete(&Correction{}).Error; err != nil {
+		err = s.writeCorrections(ctx, records, func() error {
+			return s.queryCorrections(ctx, actor.CompanyID, []uuid.UUID{key.MemberID}, key.Date, key.Date).Delete(&Correction{}).Error
+		})
+		if err != nil {
 			return err
 		}
 		s.publishCorrection(ctx, actor.CompanyID, key.MemberID)
@@ -105,14 +111,6 @@ func (s *Service) AcceptFlags(ctx context.Context, actor access.Actor, key api.A
 			After:  audit.Values{"date": key.Date, "flagged": false},
 		})
 	})
-}
-
-// LoadCorrectedDays implements leave.Corrections.
-func (s *Service) LoadCorrectedDays(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, from, to civil.Date) ([]leave.CorrectedDay, error) {
-	var days []leave.CorrectedDay
-	err := s.queryCorrections(ctx, companyID, memberIDs, from, to).
-		Select("member_id, date, status = ? AS is_half_day", api.AttendanceStatusHalfDay).Scan(&days).Error
-	return days, err
 }
 
 // runManagerWrite runs body in a transaction, one at a time per company, so that audited "before" values are exact.

@@ -89,7 +89,7 @@ func EvaluateDay(input DayInput, now time.Time) Day {
 		day.Leave = *input.Leave
 		day.IsOtherHalfAbsent = input.Leave.IsHalfDay && day.isUnattended()
 	case day.HasPunches:
-		day.LateMin = calculateLateMin(input.Punches[0].At, input.WorkDay)
+		day.LateMin = calculateLateMin(day.InAt, input.WorkDay)
 		day.Status = day.gradeWork()
 	case day.isUnattended():
 		day.Status = api.AttendanceStatusAbsent

@@ -191,3 +191,11 @@ func TestCorrectionToAbsentCountsNoTimeButShowsTheArrival(t *testing.T) {
 	assert.Zero(t, day.WorkedMin)
 	assert.Equal(t, parseInstant("06-09 11:00:00"), day.InAt)
 }
+
+func TestLatenessCountsFromTheFirstPunchIn(t *testing.T) {
+	input := newDayInput("06-09 10:00:00", "06-09 18:30:00")
+	regroupedOut := attendance.PunchEvent{Type: api.PunchTypeOut, At: parseInstant("06-09 08:00:00")}
+	input.Punches = append([]attendance.PunchEvent{regroupedOut}, input.Punches...)
+
+	assert.Equal(t, 30, attendance.EvaluateDay(input, nextWeek).LateMin)
+}

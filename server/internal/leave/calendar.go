@@ -19,7 +19,7 @@ func (s *Service) GetCalendar(ctx context.Context, actor access.Actor, month civ
 	for index, current := range absences {
 		requests[index] = current.Request
 	}
-	team, err := s.loadRoster(ctx, actor.CompanyID, listMemberIDs(requests), []Span{bounds})
+	team, err := s.loadRoster(ctx, actor.CompanyID, listMemberIDs(requests), requests)
 	if err != nil {
 		return api.LeaveCalendar{}, err
 	}

@@ -34,6 +34,9 @@ func (s *Service) DecideRequest(ctx context.Context, actor access.Actor, id uuid
 		if err := s.updateStatus(ctx, request); err != nil {
 			return api.LeaveRequest{}, err
 		}
+		if err := s.replaceAbsences(ctx, actor, records, request); err != nil {
+			return api.LeaveRequest{}, err
+		}
 		return records.toAPIRequest(actor, request), s.reportDecision(ctx, actor, request)
 	})
 }

@@ -63,6 +63,10 @@ func (f fixture) addHoliday(date string) *apitest.Response {
 	return f.owner.Post("/holidays", JSON{"date": date, "name": "Local festival"})
 }
 
+func (f fixture) mustCorrectDay(date string, status api.AttendanceStatus) {
+	f.owner.CorrectDay(f.employee.GetMemberID(), date, status).RequireSuccess()
+}
+
 func (f fixture) getBalances(year int) api.LeaveBalanceList {
 	return apitest.Decode[api.LeaveBalanceList](f.employee.Get(fmt.Sprintf("/leave/balances?year=%d", year)))
 }

@@ -2,7 +2,6 @@ package leave
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -43,7 +42,7 @@ func (s *Service) loadLedger(ctx context.Context, companyID uuid.UUID, memberIDs
 	if err := s.db.InCompany(ctx, companyID).Where("member_id IN ?", memberIDs).Order("id").Find(&loaded.adjustments).Error; err != nil {
 		return ledger{}, err
 	}
-	loaded.roster, err = s.loadRoster(ctx, companyID, memberIDs, slices.Concat(listSpans(loaded.requests), otherSpans))
+	loaded.roster, err = s.loadRoster(ctx, companyID, memberIDs, loaded.requests, otherSpans...)
 	return loaded, err
 }
 
@@ -58,10 +57,14 @@ func (s *Service) loadMemberLedger(ctx context.Context, companyID, memberID uuid
 
 // lockLedger is loadMemberLedger for a write. Other writes to the member's leave wait until the transaction ends.
 func (s *Service) lockLedger(ctx context.Context, companyID, memberID uuid.UUID, otherSpans ...Span) (ledger, error) {
-	if err := s.db.Lock(ctx, "leave:"+memberID.String()); err != nil {
+	if err := s.lockMember(ctx, memberID); err != nil {
 		return ledger{}, err
 	}
 	return s.loadMemberLedger(ctx, companyID, memberID, otherSpans...)
+}
+
+func (s *Service) lockMember(ctx context.Context, memberID uuid.UUID) error {
+	return s.db.Lock(ctx, "leave:"+memberID.String())
 }
 
 // getType returns the type with typeID, or the zero Type when the company has none.

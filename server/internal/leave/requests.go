@@ -81,6 +81,9 @@ func (s *Service) CreateRequest(ctx context.Context, actor access.Actor, input a
 		if err := s.db.Session(ctx).Create(&request).Error; err != nil {
 			return api.LeaveRequest{}, err
 		}
+		if err := s.replaceAbsences(ctx, actor, records, request); err != nil {
+			return api.LeaveRequest{}, err
+		}
 		return records.toAPIRequest(actor, request), s.reportCreation(ctx, actor, records, request)
 	})
 }

@@ -54,7 +54,7 @@ func TestNewHolidayGivesTheDayBack(t *testing.T) {
 }
 
 func TestCorrectionGivesTheDayBack(t *testing.T) {
-	for status, expectedBalance := range map[string]float64{"present": 10, "halfDay": 9.5} {
+	for status, expectedBalance := range map[string]float64{"present": 10, "absent": 10, "halfDay": 9.5} {
 		t.Run(status, func(t *testing.T) {
 			f := newFixture(t)
 			f.mustTakeLeave("2026-06-08", "2026-06-10")
@@ -66,6 +66,50 @@ func TestCorrectionGivesTheDayBack(t *testing.T) {
 			assert.Equal(t, expectedBalance, f.getBalance(2026))
 		})
 	}
+}
+
+func TestApprovedLeaveReplacesAMarkedAbsence(t *testing.T) {
+	for name, takeLeave := range map[string]func(f fixture){
+		"approved": func(f fixture) { f.mustTakeLeave("2026-06-09", "2026-06-09") },
+		"recorded": func(f fixture) {
+			f.owner.MustRecordLeave(f.employee.GetMemberID(), "Casual", "2026-06-09", "2026-06-09")
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			f.server.SetNow("2026-06-11 10:00")
+			f.mustCorrectDay("2026-06-09", api.AttendanceStatusAbsent)
+
+			takeLeave(f)
+
+			assert.Equal(t, new(api.AttendanceStatusOnLeave), f.employee.MustGetOwnDay("2026-06-09").Status)
+			assert.Equal(t, 11.0, f.getBalance(2026))
+		})
+	}
+}
+
+func TestRejectedLeaveKeepsAMarkedAbsence(t *testing.T) {
+	f := newFixture(t)
+	f.mustCorrectDay("2026-06-01", api.AttendanceStatusAbsent)
+
+	reject(f.owner, f.mustApply("2026-06-01", "2026-06-01")).RequireSuccess()
+
+	assert.Equal(t, new(api.AttendanceStatusAbsent), f.employee.MustGetOwnDay("2026-06-01").Status)
+}
+
+func TestCorrectionCannotTakeBackADayThatWasSpentAgain(t *testing.T) {
+	f := newFixture(t)
+	f.mustSetBalance(1)
+	f.mustTakeLeave("2026-06-01", "2026-06-01")
+	f.mustCorrectDay("2026-06-01", api.AttendanceStatusPresent)
+	f.mustTakeLeave("2026-06-09", "2026-06-09")
+
+	removal := f.owner.Post("/attendance/correction-removals", JSON{"memberId": f.employee.GetMemberID(), "date": "2026-06-01"})
+	replacement := f.owner.CorrectDay(f.employee.GetMemberID(), "2026-06-01", api.AttendanceStatusHalfDay)
+
+	removal.RequireError(api.ErrorCodeInsufficientBalance)
+	replacement.RequireError(api.ErrorCodeInsufficientBalance)
+	assert.Zero(t, f.getBalance(2026))
 }
 
 func TestConcurrentRequestsAndApprovalsSpendTheLastDayOnce(t *testing.T) {

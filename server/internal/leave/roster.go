@@ -2,9 +2,11 @@ package leave
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
+	"kaamkaaj/api"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/member"
 	"kaamkaaj/internal/schedule"
@@ -23,9 +25,9 @@ type roster struct {
 	correctedCapacity map[memberDate]HalfDays
 }
 
-// loadRoster loads a roster that can count any of spans for any of memberIDs.
+// loadRoster loads a roster that can count openRequests, and any of otherSpans for any of memberIDs.
 // It omits an id that is not a member of the company.
-func (s *Service) loadRoster(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, spans []Span) (roster, error) {
+func (s *Service) loadRoster(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, openRequests []Request, otherSpans ...Span) (roster, error) {
 	loaded := roster{members: map[uuid.UUID]member.Member{}, correctedCapacity: map[memberDate]HalfDays{}}
 	members, err := s.members.LoadByIDs(ctx, companyID, memberIDs)
 	if err != nil {
@@ -37,6 +39,7 @@ func (s *Service) loadRoster(ctx context.Context, companyID uuid.UUID, memberIDs
 	if loaded.calendar, err = s.schedules.LoadCalendar(ctx, companyID, memberIDs); err != nil {
 		return roster{}, err
 	}
+	spans := slices.Concat(listSpans(openRequests), otherSpans)
 	if len(spans) == 0 {
 		return loaded, nil
 	}
@@ -47,6 +50,10 @@ func (s *Service) loadRoster(ctx context.Context, companyID uuid.UUID, memberIDs
 		return roster{}, err
 	}
 	for _, day := range correctedDays {
+		// An approval removes the absences that it covers, so only one that was marked afterwards gives leave back.
+		if day.IsAbsent && !slices.ContainsFunc(openRequests, day.isApprovedIn) {
+			continue
+		}
 		var capacity HalfDays
 		if day.IsHalfDay {
 			capacity = halfDay
@@ -54,6 +61,10 @@ func (s *Service) loadRoster(ctx context.Context, companyID uuid.UUID, memberIDs
 		loaded.correctedCapacity[memberDate{day.MemberID, day.Date}] = capacity
 	}
 	return loaded, nil
+}
+
+func (d CorrectedDay) isApprovedIn(request Request) bool {
+	return request.MemberID == d.MemberID && request.Status == api.LeaveStatusApproved && request.Overlaps(Span{From: d.Date, To: d.Date})
 }
 
 func (r roster) getDayCapacity(memberID uuid.UUID) DayCapacity {

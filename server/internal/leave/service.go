@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/company"
@@ -21,12 +22,16 @@ type CorrectedDay struct {
 	Date     civil.Date
 	// IsHalfDay is true for a correction to a half day, which leaves room for half a day of leave.
 	IsHalfDay bool
+	// IsAbsent is true for a correction to absent, which leave that is approved later replaces.
+	IsAbsent bool
 }
 
 // Corrections supplies attendance corrections, which belong to a higher layer.
 type Corrections interface {
 	// LoadCorrectedDays returns the corrected days of memberIDs, from and to inclusive.
 	LoadCorrectedDays(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, from, to civil.Date) ([]CorrectedDay, error)
+	// RemoveAbsences removes the corrections to absent on dates, in the transaction that ctx carries.
+	RemoveAbsences(ctx context.Context, actor access.Actor, memberID uuid.UUID, dates []civil.Date) error
 }
 
 // Dependencies are the services of lower layers.
