@@ -16,7 +16,7 @@ var (
 	addressFields = []string{"mobile", "email"}
 	accountFields = []string{"bankAccount", "ifsc", "upiId"}
 	// payFields decide how much a member is paid, or where the money goes.
-	payFields = slices.Concat(accountFields, []string{"paymentMode", "doj", "attendanceMode", "locationPolicy"})
+	payFields = slices.Concat(accountFields, []string{"paymentMode", "doj", "attendanceMode", "locationPolicy", "officeId"})
 	// sensitiveFields have no values in the audit log.
 	sensitiveFields = slices.Concat(addressFields, []string{"bankAccount", "upiId", "pan", "uan", "esiNo", "dob", "notes"})
 )

@@ -143,6 +143,10 @@ func (s *Service) storeHistories(ctx context.Context, actor access.Actor, pendin
 		}
 	}
 	if input.ShiftID != nil {
+		// A shift's hours and week-offs decide which days are late or absent.
+		if err := actor.CheckNotOwnRecord(pending.stored.ID); err != nil {
+			return err
+		}
 		date, err := s.deps.Schedule.AssignShift(ctx, actor.CompanyID, pending.stored.ID, *input.ShiftID, input.ShiftEffectiveFrom)
 		if err != nil {
 			return err

@@ -72,6 +72,8 @@ func TestHRCannotMakeTheOwnersChanges(t *testing.T) {
 		"edit the owner":       hr.UpdateMember(owner.GetMemberID(), apitest.JSON{"name": "Someone"}),
 		"deactivate the owner": hr.DeactivateMember(owner.GetMemberID(), "2026-06-01"),
 		"own bank account":     hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"bankAccount": "123456789"}),
+		"own shift":            hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"shiftId": owner.MustAddNightShift().ID, "shiftEffectiveFrom": "2026-05-01"}),
+		"own office":           hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"officeId": owner.MustAddWarehouse().ID}),
 		"own salary in edit":   hr.UpdateMember(hr.GetMemberID(), apitest.JSON{"salary": apitest.JSON{"basic": 1, "effectiveFrom": "2026-06-01"}}),
 		"own salary":           hr.Post(apitest.FormatMemberPath(hr.GetMemberID(), "/salary-structures"), apitest.JSON{"basic": 1}),
 	}
