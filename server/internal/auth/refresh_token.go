@@ -54,6 +54,7 @@ func (s *Service) findRefreshToken(ctx context.Context, text string) (refreshTok
 }
 
 // rotateStatement extends the session, revokes the exchanged token's parent and siblings, and stores the new token.
+// That token is never of an earlier generation than a stored one, also when no token was exchanged for it.
 const rotateStatement = `
 	WITH extended AS (
 		UPDATE sessions SET member_id = @memberID, expires_at = @expiresAt WHERE id = @sessionID RETURNING id
@@ -62,7 +63,8 @@ const rotateStatement = `
 		WHERE session_id IN (SELECT id FROM extended) AND generation <= @generation AND id <> @exchangedID
 	)
 	INSERT INTO refresh_tokens (id, session_id, generation, secret_hash)
-	SELECT @id, id, @generation + 1, @secretHash FROM extended`
+	SELECT @id, id, greatest(@generation + 1, (SELECT max(generation) FROM refresh_tokens WHERE session_id = @sessionID)), @secretHash
+	FROM extended`
 
 // rotateRefreshToken saves current and returns a token that succeeds exchanged, which is zero for a new session.
 func (s *Service) rotateRefreshToken(ctx context.Context, current session, exchanged refreshToken) (string, error) {

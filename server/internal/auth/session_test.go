@@ -36,6 +36,17 @@ func TestRefreshTokenIsRevokedOnceItsSuccessorIsUsed(t *testing.T) {
 	refreshSession(server, first).RequireError(api.ErrorCodeUnauthenticated)
 }
 
+func TestRefreshTokenIsRevokedOnceTheNewCompanysTokenIsUsed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.MustSignIn(mobile)
+	refreshed := apitest.Decode[api.Session](refreshSession(server, user.Session))
+	created := apitest.Decode[api.Session](user.Post("/companies", apitest.NewCompanyBody()))
+	refreshSession(server, created).RequireSuccess()
+
+	refreshSession(server, refreshed).RequireError(api.ErrorCodeUnauthenticated)
+}
+
 func TestRefreshTokenWithWrongSecretIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
