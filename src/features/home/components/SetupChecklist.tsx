@@ -10,7 +10,7 @@ import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useErrorToast } from '@/shared/components/useErrorToast';
 import { spacing } from '@/shared/theme/tokens';
-import { type SetupChecklistItem, useDismissSetupStepMutation } from '@/store/api';
+import { type SetupChecklistItem, type SetupStep, useDismissSetupStepMutation } from '@/store/api';
 
 const STEPS = {
   workingHours: { route: 'Shifts', icon: 'time-outline' },
@@ -20,9 +20,11 @@ const STEPS = {
   payrollRules: { route: 'PayrollRules', icon: 'calculator-outline' },
 } as const;
 
+/** Lists only the remaining steps, so that today's attendance moves up as the owner goes. */
 export function SetupChecklist({ items }: { items: readonly SetupChecklistItem[] }) {
   const { t } = useTranslation('home');
-  const doneCount = items.filter(({ done }) => done).length;
+  const remainingItems = items.filter(({ done }) => !done);
+  const doneCount = items.length - remainingItems.length;
   const progressText = t('setup.progress', { doneCount, total: items.length });
 
   return (
@@ -38,14 +40,14 @@ export function SetupChecklist({ items }: { items: readonly SetupChecklistItem[]
         </Row>
         <ProgressBar label={progressText} progress={doneCount / items.length} tone="success" />
       </Stack>
-      {items.map((item) => (
-        <StepRow key={item.step} item={item} />
+      {remainingItems.map(({ step }) => (
+        <StepRow key={step} step={step} />
       ))}
     </Card>
   );
 }
 
-function StepRow({ item: { step, done } }: { item: SetupChecklistItem }) {
+function StepRow({ step }: { step: SetupStep }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const showError = useErrorToast();
@@ -57,26 +59,23 @@ function StepRow({ item: { step, done } }: { item: SetupChecklistItem }) {
     <Row gap="none" style={styles.step}>
       <Stack fill>
         <ListRow
-          icon={done ? 'checkmark' : icon}
-          tone={done ? 'success' : 'primary'}
+          icon={icon}
+          tone="primary"
           title={title}
-          subtitle={done ? undefined : t(`setup.steps.${step}.hint`)}
-          aria-label={done ? t('setup.done', { title }) : undefined}
+          subtitle={t(`setup.steps.${step}.hint`)}
           showChevron={false}
           onPress={() => navigation.navigate(route)}
         />
       </Stack>
-      {!done && (
-        <Button
-          variant="text"
-          size="small"
-          tone="neutral"
-          label={t('setup.skip')}
-          aria-label={t('setup.skipStep', { title })}
-          loading={isLoading}
-          onPress={() => dismissStep({ setupStepDismissal: { step } }).unwrap().catch(showError)}
-        />
-      )}
+      <Button
+        variant="text"
+        size="small"
+        tone="neutral"
+        label={t('setup.skip')}
+        aria-label={t('setup.skipStep', { title })}
+        loading={isLoading}
+        onPress={() => dismissStep({ setupStepDismissal: { step } }).unwrap().catch(showError)}
+      />
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { SetupChecklist } from './SetupChecklist';
 import { TodayCard } from './TodayCard';
 import { WaitingList } from './WaitingList';
 
-/** The owner's and HR's part of Home. The checklist leads until the company has staff. */
+/** The owner's and HR's part of Home. The checklist leads until each step is done or skipped. */
 export function TeamOverview({ team, date }: { team: TeamSummary; date: string }) {
   const isWide = useIsWide();
   const hasStaff = team.attendance.total > 0;
@@ -23,6 +23,7 @@ export function TeamOverview({ team, date }: { team: TeamSummary; date: string }
   }
   return (
     <>
+      {checklist}
       {isWide ? (
         <Row align="stretch">
           <Stack fill>{today}</Stack>
@@ -36,7 +37,6 @@ export function TeamOverview({ team, date }: { team: TeamSummary; date: string }
           <WaitingList team={team} />
         </>
       )}
-      {checklist}
     </>
   );
 }

@@ -64,6 +64,18 @@ test('a setup step opens its screen', async () => {
   expect(navigate).toHaveBeenCalledWith('Holidays');
 });
 
+test('the checklist counts a finished step and lists only the others', async () => {
+  renderOwnerHome({
+    setupChecklist: [
+      { step: 'staff', done: true },
+      { step: 'holidays', done: false },
+    ],
+  });
+
+  expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
+  expect(screen.queryByText('Add your staff')).not.toBeOnTheScreen();
+});
+
 test('a setup step can be skipped', async () => {
   const { server } = renderOwnerHome({ setupChecklist: [{ step: 'holidays', done: false }] });
 

@@ -38,7 +38,6 @@ export default {
   setup: {
     title: 'Set up your company',
     progress: '{{doneCount}} of {{total}} done',
-    done: '{{title}}: done',
     skip: 'Skip',
     skipStep: 'Skip: {{title}}',
     steps: {

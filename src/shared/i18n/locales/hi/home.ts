@@ -38,7 +38,6 @@ export default {
   setup: {
     title: 'कंपनी सेट करें',
     progress: '{{total}} में से {{doneCount}} पूरे',
-    done: '{{title}}: हो गया',
     skip: 'छोड़ें',
     skipStep: 'छोड़ें: {{title}}',
     steps: {
