@@ -9,6 +9,10 @@ paths:
       parameters:
         - { name: dryRun, in: query, description: Whether to store nothing. Defaults to false., schema: { type: boolean } }
         - { name: sendInvites, in: query, description: Defaults to false. Invites go out after the response., schema: { type: boolean } }
+        - name: manualWithoutMobile
+          in: query
+          description: Whether a row with neither a mobile number nor an attendance mode gets manual attendance. Defaults to false.
+          schema: { type: boolean }
         - name: mapping
           in: query
           description: Corrections to the column matching, as `index=field` pairs. An empty field leaves the column out.

@@ -89,6 +89,18 @@ paths:
         '200': { description: The review., content: { application/json: { schema: { $ref: '#/components/schemas/PayrollReview' } } } }
         default: { $ref: '#/components/responses/Problem' }
 
+  /payroll/runs/{id}/pf-enrolment:
+    post:
+      operationId: enrolInPf
+      tags: [Payroll]
+      summary: Deduct PF, from this month on, for the members of the review's `notInPf` group whose pay the caller may change.
+      x-roles: [hr, owner]
+      x-allow-expired-plan: false
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200': { description: The draft., content: { application/json: { schema: { $ref: '#/components/schemas/PayrollRun' } } } }
+        default: { $ref: '#/components/responses/Problem' }
   /payroll/runs/{id}/fixes:
     post:
       operationId: applyPayrollFix
@@ -561,6 +573,7 @@ schemas:
       - noWork
       - shortDay
       - offDayWork
+      - notInPf
       - tdsEstimate
       - deductionsAboveHalf
       - netMoved

@@ -46,6 +46,11 @@ func (h *Handlers) ApplyPayrollFix(ctx context.Context, request ApplyPayrollFixR
 	return ApplyPayrollFix200JSONResponse(result), err
 }
 
+func (h *Handlers) EnrolInPf(ctx context.Context, request EnrolInPfRequestObject) (EnrolInPfResponseObject, error) {
+	result, err := h.Payroll.EnrolInPF(ctx, getActor(ctx), request.ID)
+	return EnrolInPf200JSONResponse(result), err
+}
+
 func (h *Handlers) MarkPayslipsPaid(ctx context.Context, request MarkPayslipsPaidRequestObject) (MarkPayslipsPaidResponseObject, error) {
 	result, err := h.Payroll.MarkPaid(ctx, getActor(ctx), request.ID, *request.Body)
 	return MarkPayslipsPaid200JSONResponse(result), err

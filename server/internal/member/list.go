@@ -18,7 +18,8 @@ import (
 )
 
 // statusExpression is SQL for Member.GetStatus. Its parameter is the current time.
-const statusExpression = "CASE WHEN access_ends_at <= ? THEN 'inactive' WHEN auth_user_id IS NULL THEN 'invited' ELSE 'active' END"
+const statusExpression = `CASE WHEN access_ends_at <= ? THEN 'inactive'
+	WHEN auth_user_id IS NULL AND (mobile IS NOT NULL OR email IS NOT NULL) THEN 'invited' ELSE 'active' END`
 
 var (
 	partialMobilePattern = regexp.MustCompile(`^(?:\+91)?([0-9]+)$`)

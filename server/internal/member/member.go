@@ -94,12 +94,12 @@ func (m *Member) IsTrackedOn(date civil.Date) bool {
 		!slices.ContainsFunc(m.UntrackedPeriods, func(period UntrackedPeriod) bool { return period.Contains(date) })
 }
 
-// GetStatus returns the status at now. It reads only AccessEndsAt and AuthUserID.
+// GetStatus returns the status at now. A member with no address to invite is active from the start.
 func (m *Member) GetStatus(now time.Time) api.MemberStatus {
 	switch {
 	case m.AccessEndsAt != nil && !now.Before(*m.AccessEndsAt):
 		return api.MemberStatusInactive
-	case m.AuthUserID == nil:
+	case m.AuthUserID == nil && (m.Mobile != nil || m.Email != nil):
 		return api.MemberStatusInvited
 	default:
 		return api.MemberStatusActive

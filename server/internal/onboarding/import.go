@@ -29,6 +29,7 @@ func (s *Service) ImportMembers(ctx context.Context, actor access.Actor, file io
 		if err != nil {
 			return api.MemberImport{}, err
 		}
+		checker.isManualWithoutMobile = optional.Get(params.ManualWithoutMobile)
 		result := api.MemberImport{
 			Items:   make([]api.ImportRow, len(checker.layout.rows)),
 			Columns: checker.layout.presentColumns(), Fields: checker.layout.presentFields(optional.Get(params.Language)),

@@ -257,3 +257,26 @@ func BenchmarkImport500Rows(b *testing.B) {
 		require.Equal(b, 500, importText(owner, "", content).ValidCount)
 	}
 }
+
+func TestRowsWithoutAMobileGetManualAttendanceOnRequest(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).MustCreateCompany()
+
+	result := importText(owner, "manualWithoutMobile=true", oneRow+"Uma,,05/02/2026\nNeil,12345,05/02/2026")
+
+	assert.Equal(t, 2, result.ValidCount)
+	assert.NotEqual(t, new(api.AttendanceModeManual), result.Items[0].Member.AttendanceMode)
+	assert.Equal(t, new(api.AttendanceModeManual), result.Items[1].Member.AttendanceMode)
+	assert.NotEmpty(t, result.Items[2].Errors)
+}
+
+func TestAMemberWithoutAnAddressIsNotListedAsInvited(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).MustCreateCompany()
+	importText(owner, "manualWithoutMobile=true", "Name,Mobile,DOJ\nUma,,05/02/2026")
+
+	active := apitest.Decode[api.MemberList](owner.Get("/members?status=active&search=Uma"))
+
+	require.Len(t, active.Items, 1)
+	assert.Equal(t, api.MemberStatusActive, active.Items[0].Status)
+}

@@ -27,7 +27,8 @@ type rowChecker struct {
 	layout *layout
 	setup  member.Setup
 	// usedKeys holds the addresses, and the names with joining dates, of the members and of the rows accepted so far.
-	usedKeys map[string]bool
+	usedKeys              map[string]bool
+	isManualWithoutMobile bool
 }
 
 func (c *rowChecker) reserveKeys(name string, doj civil.Date, mobile, email *string) {
@@ -57,6 +58,9 @@ func (c *rowChecker) checkRow(source spreadsheet.Row) (importRow, []api.ImportEr
 		if code := c.layout.fields[fieldIndex].read(&row, text); code != noError {
 			fieldErrors.Add(c.layout.fields[fieldIndex].id, code)
 		}
+	}
+	if c.isManualWithoutMobile && row.input.Mobile == nil && row.input.AttendanceMode == nil {
+		row.input.AttendanceMode = new(api.AttendanceModeManual)
 	}
 	if !row.completeSalary() {
 		fieldErrors.Add(monthlyGrossFieldID, api.FieldErrorCodeSalaryMismatch)

@@ -9,6 +9,7 @@ import (
 	"kaamkaaj/api"
 	"kaamkaaj/internal/access"
 	"kaamkaaj/internal/apperror"
+	"kaamkaaj/internal/member"
 	"kaamkaaj/internal/optional"
 	"kaamkaaj/internal/textinput"
 )
@@ -95,16 +96,47 @@ func (s *Service) performFix(ctx context.Context, actor access.Actor, fix propos
 			{MemberID: item.MemberID, Date: *item.SwapDate, Status: api.AttendanceStatusWeekOff},
 		}})
 	case api.PayrollFixActionUpdateTds:
-		return s.setMonthlyTDS(ctx, actor, fix.row, *item.Amount)
+		return s.reviseSalary(ctx, actor, fix.row, func(salary *member.SalaryStructure) { salary.MonthlyTDS = *item.Amount })
 	}
 	return nil
 }
 
-// setMonthlyTDS repeats the month's closing salary with another TDS, without touching earlier months.
-func (s *Service) setMonthlyTDS(ctx context.Context, actor access.Actor, row *row, monthlyTDS int64) error {
+// EnrolInPF switches PF on for the review's notInPf group, and recalculates the draft. HR's call leaves out
+// themselves and the owner.
+func (s *Service) EnrolInPF(ctx context.Context, actor access.Actor, runID uuid.UUID) (api.PayrollRun, error) {
+	err := s.writeDraft(ctx, actor, runID, func(ctx context.Context, run *Run) error {
+		calculated, found, err := s.inspectRun(ctx, run, nil)
+		if err != nil {
+			return err
+		}
+		isListed := map[uuid.UUID]bool{}
+		for _, item := range found[api.ReviewKindNotInPf] {
+			isListed[item.MemberID] = true
+		}
+		for index := range calculated.rows {
+			row := &calculated.rows[index]
+			canChangePay := actor.IsOwner() || (row.Member.ID != actor.MemberID && row.Member.AppRole != api.AppRoleOwner)
+			if !isListed[row.Member.ID] || !canChangePay {
+				continue
+			}
+			if err := s.reviseSalary(ctx, actor, row, func(salary *member.SalaryStructure) { salary.PFOptIn = true }); err != nil {
+				return err
+			}
+		}
+		return s.refreshDraft(ctx, run, nil)
+	})
+	if err != nil {
+		return api.PayrollRun{}, err
+	}
+	return s.GetRun(ctx, actor, runID)
+}
+
+// reviseSalary repeats the month's closing salary as change leaves it, without touching earlier months.
+func (s *Service) reviseSalary(ctx context.Context, actor access.Actor, row *row, change func(*member.SalaryStructure)) error {
 	salary := row.getClosingSalary()
+	change(&salary)
 	_, err := s.deps.Members.SetSalary(ctx, actor, row.Member.ID, api.SalaryStructureInput{
-		EffectiveFrom: new(max(salary.EffectiveFrom, row.Days[0].Date)), MonthlyTds: &monthlyTDS, PfOptIn: &salary.PFOptIn,
+		EffectiveFrom: new(max(salary.EffectiveFrom, row.Days[0].Date)), MonthlyTds: &salary.MonthlyTDS, PfOptIn: &salary.PFOptIn,
 		Basic: &salary.Basic, Hra: &salary.HRA, Special: &salary.Special, OtherAllowances: &salary.OtherAllowances,
 	})
 	return err

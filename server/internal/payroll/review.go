@@ -18,7 +18,7 @@ var reviewOrder = []api.ReviewKind{
 	api.ReviewKindNegativeNet, api.ReviewKindNoSalary, api.ReviewKindPreviousMonthDifference,
 	api.ReviewKindPendingLeave, api.ReviewKindPendingCorrections, api.ReviewKindUnreviewedFlags,
 	api.ReviewKindNoWork, api.ReviewKindShortDay, api.ReviewKindOffDayWork,
-	api.ReviewKindTdsEstimate, api.ReviewKindDeductionsAboveHalf, api.ReviewKindNetMoved,
+	api.ReviewKindNotInPf, api.ReviewKindTdsEstimate, api.ReviewKindDeductionsAboveHalf, api.ReviewKindNetMoved,
 	api.ReviewKindMissingBankAccount, api.ReviewKindMissingUan, api.ReviewKindMissingEsiNumber,
 	api.ReviewKindJoiner, api.ReviewKindLeaver, api.ReviewKindUntrackedDays,
 }

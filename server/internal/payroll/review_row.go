@@ -53,6 +53,7 @@ func (r rowReview) inspect() {
 		r.inspectDays()
 	}
 	r.inspectAmounts()
+	r.inspectPF()
 	r.inspectTDS()
 	r.inspectIdentifiers()
 	r.inspectEmployment()
@@ -119,6 +120,18 @@ func (r rowReview) inspectAmounts() {
 	change := max(r.pay.Net-r.previousNet, r.previousNet-r.pay.Net)
 	if r.previousNet > 0 && change > maxNetChange.ApplyExact(r.previousNet) {
 		r.add(api.ReviewKindNetMoved, api.ReviewItem{Amount: new(r.pay.Net), PreviousAmount: new(r.previousNet)})
+	}
+}
+
+// inspectPF lists a member for whom PF is compulsory but switched off, as it is after an import without that column.
+// Only the first slip is questioned, so that a deliberate exception is not raised every month.
+func (r rowReview) inspectPF() {
+	settings := r.Settings.getApplicable(r.Month)
+	if len(r.Settings) == 0 || !settings.PFRegistered || r.pay.PF.IsCovered || r.previousNet != 0 {
+		return
+	}
+	if wages := settings.calculatePFWages(r.getRateOn(r.Days[0].Date)); wages > 0 && wages <= settings.PFWageCap {
+		r.add(api.ReviewKindNotInPf, api.ReviewItem{})
 	}
 }
 

@@ -21,6 +21,7 @@ export const REVIEW_KIND_STYLES: Record<ListedReviewKind, ReviewKindStyle> = {
   noWork: { icon: 'person-remove-outline', tone: 'warning', startsOpen: true },
   shortDay: { icon: 'timer-outline', tone: 'warning', startsOpen: true },
   offDayWork: { icon: 'sunny-outline', tone: 'warning', startsOpen: true },
+  notInPf: { icon: 'shield-outline', tone: 'warning', startsOpen: true },
   tdsEstimate: { icon: 'document-text-outline', tone: 'warning', startsOpen: true },
   deductionsAboveHalf: { icon: 'remove-circle-outline', tone: 'warning' },
   netMoved: { icon: 'trending-up-outline', tone: 'primary' },

@@ -9,8 +9,8 @@ export function MemberPill({ member }: { member: Member }) {
 
   if (member.status === 'inactive') return <Pill label={t('statuses.inactive')} tone="neutral" />;
   if (member.lastWorkingDay) return <Pill label={t('statuses.leaving')} tone="danger" />;
+  if (!member.mobile && !member.email) return <Pill label={t('statuses.manual')} tone="neutral" />;
   if (member.status === 'invited') {
-    if (!member.mobile && !member.email) return <Pill label={t('statuses.manual')} tone="neutral" />;
     const isInvited = member.inviteStatus === 'sent' || member.inviteStatus === 'queued';
     return <Pill label={t(isInvited ? 'statuses.invited' : 'statuses.notInvited')} tone="warning" />;
   }

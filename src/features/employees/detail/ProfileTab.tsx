@@ -64,9 +64,7 @@ export function ProfileTab({ member, setup }: { member: Member; setup: CompanySe
           )}
         </Card>
       )}
-      {member.status === 'invited' && Boolean(member.mobile || member.email) && (
-        <InviteCard member={member} />
-      )}
+      {member.status === 'invited' && <InviteCard member={member} />}
       <SalaryHistory member={member} onChange={canChangePay ? () => openForm('salary') : undefined} />
       {member.salary && (
         <ListGroup>

@@ -35,7 +35,13 @@ export function BasicFields({ member }: { member: Member | undefined }) {
         optional={isManual}
         editable={canChangeAccess}
       />
-      <DateField control={control} name="doj" label={t('fields.doj')} editable={canChangePay} />
+      <DateField
+        control={control}
+        name="doj"
+        label={t('fields.doj')}
+        hint={member ? undefined : t('form.dojHint')}
+        editable={canChangePay}
+      />
       <SwitchRow
         label={t('form.manual')}
         hint={t('form.manualHint')}

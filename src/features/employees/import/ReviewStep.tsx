@@ -5,6 +5,7 @@ import { ActionSheet } from '@/shared/components/ActionSheet';
 import { FilterChips } from '@/shared/components/FilterChips';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
 
 import { ImportFooter } from './ImportFooter';
@@ -15,20 +16,26 @@ interface ReviewStepProps {
   preview: Preview;
   status: ImportStatus;
   onOpenColumns: () => void;
+  onAcceptWithoutMobile: () => unknown;
   onSubmit: (sendInvites: boolean) => unknown;
   onBack: () => void;
 }
 
 export function ReviewStep({
-  preview: { file, report },
+  preview: { file, report, manualWithoutMobile },
   status,
   onOpenColumns,
+  onAcceptWithoutMobile,
   onSubmit,
   onBack,
 }: ReviewStepProps) {
   const { t } = useTranslation('employees');
   const { columns, validCount, invalidCount } = report;
-  const [filter, setFilter] = useState<RowFilter>(invalidCount > 0 ? 'invalid' : 'valid');
+  const [chosenFilter, setFilter] = useState<RowFilter>('invalid');
+  const filter = invalidCount > 0 ? chosenFilter : 'valid';
+  const noMobileCount = report.items.filter(({ errors }) =>
+    errors.some(({ field, code }) => field === 'mobile' && code === 'REQUIRED'),
+  ).length;
   const [isAskingInvites, setIsAskingInvites] = useState(false);
   const matchedCount = columns.filter(({ field }) => field !== '').length;
   const filterOptions = [
@@ -64,6 +71,13 @@ export function ReviewStep({
           onPress={onOpenColumns}
         />
       </ListGroup>
+      {noMobileCount > 0 && !manualWithoutMobile && (
+        <Notice
+          title={t('import.noMobile', { count: noMobileCount })}
+          message={t('import.noMobileHint')}
+          action={{ label: t('import.acceptWithoutMobile'), onPress: onAcceptWithoutMobile }}
+        />
+      )}
       <FilterChips
         label={t('import.rowFilter')}
         options={filterOptions.filter(({ count }) => count > 0)}

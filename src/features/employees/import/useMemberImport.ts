@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '@/adapters/files';
 import { useAdapters } from '@/adapters/useAdapters';
 import { useErrorText } from '@/shared/i18n/useErrorText';
-import { api, getEndpointDefinition, type ImportMembersApiArg, type MemberImport } from '@/store/api';
+import {
+  api,
+  getEndpointDefinition,
+  type ImportColumn,
+  type ImportMembersApiArg,
+  type MemberImport,
+} from '@/store/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLanguage } from '@/store/settingsSlice';
 import { useFileTransfer } from '@/store/useFileTransfer';
@@ -25,6 +31,8 @@ const MIME_TYPES = [
 export interface Preview {
   file: PickedFile;
   report: MemberImport;
+  /** Set once the user agrees to mark the attendance of those without a mobile number. */
+  manualWithoutMobile?: true;
 }
 
 export type ImportState =
@@ -79,16 +87,36 @@ export function useMemberImport() {
     if (report) setState({ step: listMissingFields(report).length > 0 ? 'columns' : 'review', file, report });
   }
 
-  async function matchColumn({ file, report: { columns } }: Preview, index: number, field: string) {
+  async function checkAgain(
+    step: 'columns' | 'review',
+    { file, manualWithoutMobile }: Preview,
+    columns: ImportColumn[],
+  ) {
     const report = await sendFile(file, {
       dryRun: true,
-      mapping: formatMapping(assignField(columns, index, field)),
+      manualWithoutMobile,
+      mapping: formatMapping(columns),
     });
-    if (report) setState({ step: 'columns', file, report });
+    if (report) setState({ step, file, report, manualWithoutMobile });
   }
 
-  async function addMembers({ file, report: { columns } }: Preview, sendInvites: boolean) {
-    const report = await sendFile(file, { sendInvites, mapping: formatMapping(columns) });
+  function matchColumn(preview: Preview, index: number, field: string) {
+    return checkAgain('columns', preview, assignField(preview.report.columns, index, field));
+  }
+
+  function acceptWithoutMobile(preview: Preview) {
+    return checkAgain('review', { ...preview, manualWithoutMobile: true }, preview.report.columns);
+  }
+
+  async function addMembers(
+    { file, report: { columns }, manualWithoutMobile }: Preview,
+    sendInvites: boolean,
+  ) {
+    const report = await sendFile(file, {
+      sendInvites,
+      manualWithoutMobile,
+      mapping: formatMapping(columns),
+    });
     // The rows may be stored even when the response was lost.
     dispatch(api.util.invalidateTags(getEndpointDefinition('importMembers').invalidatesTags ?? []));
     if (report) setState({ step: 'result', report, hasSentInvites: sendInvites });
@@ -101,5 +129,5 @@ export function useMemberImport() {
   }
 
   const status: ImportStatus = { activity, progress: progress ?? 0, errorText };
-  return { state, status, chooseFile, matchColumn, addMembers, openStep };
+  return { state, status, chooseFile, matchColumn, acceptWithoutMobile, addMembers, openStep };
 }

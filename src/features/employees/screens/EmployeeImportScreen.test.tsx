@@ -59,6 +59,22 @@ test('previews without storing, and names each invalid cell', async () => {
   expect(listParams()).toEqual([{ dryRun: true, language: 'en' }]);
 });
 
+test('offers manual attendance for rows without a mobile number, and imports with it', async () => {
+  const noMobileRow: ImportRow = { ...invalidRow, errors: [{ field: 'mobile', code: 'REQUIRED' }] };
+  const { server, listParams } = await chooseFile({ ...createReport(), items: [validRow, noMobileRow] });
+  expect(await screen.findByText('1 person has no mobile number')).toBeOnTheScreen();
+
+  const items = [validRow, { ...noMobileRow, errors: [] }];
+  server.setStubs({ 'POST /member-imports': { ...createReport(), items, validCount: 2, invalidCount: 0 } });
+  await pressButton('I will mark their attendance');
+  await pressButton('Add 2 employees');
+  await pressButton(/Add without invites/);
+
+  await waitFor(() =>
+    expect(listParams()[2]).toMatchObject({ sendInvites: false, manualWithoutMobile: true }),
+  );
+});
+
 test('shows progress during the upload', async () => {
   await chooseFile(NO_RESPONSE);
 

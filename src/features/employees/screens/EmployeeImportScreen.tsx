@@ -10,7 +10,8 @@ import { ReviewStep } from '../import/ReviewStep';
 import { useMemberImport } from '../import/useMemberImport';
 
 export default function EmployeeImportScreen({ navigation }: ScreenProps<'EmployeeImport'>) {
-  const { state, status, chooseFile, matchColumn, addMembers, openStep } = useMemberImport();
+  const { state, status, chooseFile, matchColumn, acceptWithoutMobile, addMembers, openStep } =
+    useMemberImport();
 
   function openPreviousStep() {
     const canReview = state.step === 'columns' && listMissingFields(state.report).length === 0;
@@ -41,6 +42,7 @@ export default function EmployeeImportScreen({ navigation }: ScreenProps<'Employ
           preview={state}
           status={status}
           onOpenColumns={() => openStep({ ...state, step: 'columns' })}
+          onAcceptWithoutMobile={() => acceptWithoutMobile(state)}
           onSubmit={(sendInvites) => addMembers(state, sendInvites)}
           onBack={openPreviousStep}
         />

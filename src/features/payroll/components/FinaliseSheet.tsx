@@ -59,6 +59,7 @@ export function FinaliseSheet({ run, review, onClose }: FinaliseSheetProps) {
       <Text>{t('finalise.message')}</Text>
       {run.month >= getCurrentMonth() && <Notice message={t('finalise.early', { month })} />}
       {renderNames('noSalary', t('finalise.noSalary'))}
+      {renderNames('notInPf', t('review.kinds.notInPf.title'))}
       {renderNames('previousMonthDifference', t('finalise.differences'), (item) =>
         formatMoneyChange(item.amount ?? 0),
       )}

@@ -12,6 +12,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import type { ReviewItem } from '@/store/api';
 
 import { REVIEW_KIND_STYLES, type ListedReviewKind } from '../reviewKinds';
+import { PfEnrolmentButton } from './PfEnrolmentButton';
 import { ReviewItemRow } from './ReviewItemRow';
 
 interface ReviewGroupCardProps {
@@ -48,6 +49,7 @@ export function ReviewGroupCard({ runId, kind, items }: ReviewGroupCardProps) {
           }
         />
       </Touchable>
+      {isOpen && kind === 'notInPf' && <PfEnrolmentButton runId={runId} items={items} />}
       {isOpen &&
         items.slice(0, shownCount).map((item) => (
           <Fragment key={`${item.memberId} ${item.date}`}>

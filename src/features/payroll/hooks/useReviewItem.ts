@@ -51,6 +51,7 @@ export function useReviewItem(kind: ListedReviewKind, item: ReviewItem) {
           open: openRow,
         };
       case 'noSalary':
+      case 'notInPf':
         return { open: () => openForm('salary') };
       case 'missingBankAccount':
       case 'missingUan':

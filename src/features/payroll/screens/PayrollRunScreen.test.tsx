@@ -43,6 +43,16 @@ describe('a draft', () => {
     expect(await screen.findByText('Nothing needs your attention this month.')).toBeOnTheScreen();
   });
 
+  test('PF is switched on for a whole group in one tap', async () => {
+    const items = [RAVI, { memberId: 'meena', memberName: 'Meena Iyer' }];
+    const enrolment = 'POST /payroll/runs/:id/pf-enrolment';
+    const { server } = renderRun({ ...stubReview({ kind: 'notInPf', items }), [enrolment]: {} });
+
+    await pressButton('Deduct PF for all 2');
+
+    expect(server.getRequests(enrolment)).toHaveLength(1);
+  });
+
   test('a row opens its editor', async () => {
     const { navigate } = renderRun();
 

@@ -154,6 +154,10 @@ export default {
         title: 'Worked on a day off',
         hint: 'Nothing extra is paid unless you choose to',
       },
+      notInPf: {
+        title: 'PF is switched off',
+        hint: 'At their wages, PF is normally compulsory',
+      },
       tdsEstimate: {
         title: 'TDS needs updating',
         hint: 'It does not match the year’s estimated tax',
@@ -210,6 +214,8 @@ export default {
       swapDay: 'Swap with absence on {{date}}',
       payExtraDay: 'Add {{amount}}',
       stopTds: 'Stop TDS',
+      enrolInPf_one: 'Deduct PF for {{count}} person',
+      enrolInPf_other: 'Deduct PF for all {{count}}',
       updateTds: 'Deduct {{amount}} a month',
       addArrear: 'Pay as arrear',
       deduct: 'Deduct now',

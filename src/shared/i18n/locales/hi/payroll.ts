@@ -153,6 +153,10 @@ export default {
         title: 'छुट्टी के दिन काम किया',
         hint: 'आपके चुने बिना अलग से कुछ नहीं मिलेगा',
       },
+      notInPf: {
+        title: 'PF नहीं कट रहा है',
+        hint: 'इतने वेतन पर आम तौर पर PF कटना ज़रूरी है',
+      },
       tdsEstimate: {
         title: 'TDS बदलना चाहिए',
         hint: 'यह साल के अनुमानित टैक्स से मेल नहीं खाता',
@@ -209,6 +213,8 @@ export default {
       swapDay: '{{date}} की गैरहाज़िरी से बदलें',
       payExtraDay: '{{amount}} जोड़ें',
       stopTds: 'TDS बंद करें',
+      enrolInPf_one: '{{count}} व्यक्ति का PF काटें',
+      enrolInPf_other: 'सभी {{count}} का PF काटें',
       updateTds: 'हर महीने {{amount}} काटें',
       addArrear: 'बकाया में दें',
       deduct: 'अभी काटें',
