@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { spacing } from '@/shared/theme/tokens';
 import { useEnrolInPfMutation, type ReviewItem } from '@/store/api';
-
-import { useCanChangePay } from '../hooks/useCanChangePay';
-import { useReportedWrite } from '../hooks/useReportedWrite';
+import { useCanManageMember } from '@/store/useSession';
 
 /** Switches PF on for the whole "PF is switched off" group, which after an import can be the whole team. */
 export function PfEnrolmentButton({ runId, items }: { runId: string; items: readonly ReviewItem[] }) {
   const { t } = useTranslation('payroll');
-  const canChangePay = useCanChangePay();
+  const canChangePay = useCanManageMember();
   const reportWrite = useReportedWrite();
   const [enrolInPf, { isLoading }] = useEnrolInPfMutation();
   const count = items.filter(({ memberId }) => canChangePay(memberId)).length;

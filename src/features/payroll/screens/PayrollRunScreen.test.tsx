@@ -48,7 +48,7 @@ describe('a draft', () => {
     const enrolment = 'POST /payroll/runs/:id/pf-enrolment';
     const { server } = renderRun({ ...stubReview({ kind: 'notInPf', items }), [enrolment]: {} });
 
-    await pressButton('Deduct PF for all 2');
+    await pressButton('Deduct PF for these 2');
 
     expect(server.getRequests(enrolment)).toHaveLength(1);
   });

@@ -215,7 +215,7 @@ export default {
       payExtraDay: 'Add {{amount}}',
       stopTds: 'Stop TDS',
       enrolInPf_one: 'Deduct PF for {{count}} person',
-      enrolInPf_other: 'Deduct PF for all {{count}}',
+      enrolInPf_other: 'Deduct PF for these {{count}}',
       updateTds: 'Deduct {{amount}} a month',
       addArrear: 'Pay as arrear',
       deduct: 'Deduct now',

@@ -214,7 +214,7 @@ export default {
       payExtraDay: '{{amount}} जोड़ें',
       stopTds: 'TDS बंद करें',
       enrolInPf_one: '{{count}} व्यक्ति का PF काटें',
-      enrolInPf_other: 'सभी {{count}} का PF काटें',
+      enrolInPf_other: 'इन {{count}} लोगों का PF काटें',
       updateTds: 'हर महीने {{amount}} काटें',
       addArrear: 'बकाया में दें',
       deduct: 'अभी काटें',
