@@ -4,14 +4,12 @@ package application
 import (
 	"io/fs"
 	"log/slog"
-	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/redis/go-redis/v9"
 
-	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/auth"
 	"kaamkaaj/internal/backup"
 	"kaamkaaj/internal/billing"
@@ -74,21 +72,4 @@ func New(d Dependencies) (*Application, error) {
 		return nil, err
 	}
 	return &Application{Services: services, Router: router, Metrics: metrics, dependencies: d}, nil
-}
-
-func wireServices(d Dependencies) *httpapi.Handlers {
-	h := &httpapi.Handlers{DB: d.DB, UsesTLS: strings.HasPrefix(d.PublicURL, "https:"), Audit: audit.NewService(d.DB, d.Clock)}
-	wireNotifications(h, d)
-	wirePeople(h, d)
-	h.Auth = auth.NewService(d.Auth, d.DB, d.Clock, h.Members, h.Live, d.Messenger, d.Limiter)
-	h.Members.SessionRevoker = h.Auth
-	wireLeave(h, d)
-	wireOnboarding(h, d)
-	wireAttendance(h, d)
-	wirePayroll(h, d)
-	wireFiles(h, d)
-	wireCommunity(h, d)
-	wireOps(h, d)
-	wireHome(h, d)
-	return h
 }

@@ -45,7 +45,7 @@ func (a *Application) Run(ctx context.Context, listener net.Listener) error {
 
 // RunJobs delivers notifications and runs the periodic jobs until ctx ends.
 func (a *Application) RunJobs(ctx context.Context) error {
-	return newJobRunner(a.Services, a.dependencies, a.dependencies.Jobs).Run(ctx)
+	return newJobRunner(a.Services, a.dependencies).Run(ctx)
 }
 
 // ServeMetrics serves the Prometheus metrics and CPU profiles on listener until ctx ends.

@@ -1,8 +1,0 @@
-package httpapi
-
-import "kaamkaaj/internal/attendance"
-
-// AttendanceServices serve punches, days and corrections.
-type AttendanceServices struct {
-	Attendance *attendance.Service
-}

@@ -1,7 +1,0 @@
-package httpapi
-
-import "kaamkaaj/internal/dashboard"
-
-type HomeServices struct {
-	Dashboard *dashboard.Service
-}

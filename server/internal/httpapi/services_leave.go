@@ -1,8 +1,0 @@
-package httpapi
-
-import "kaamkaaj/internal/leave"
-
-// LeaveServices manage leave.
-type LeaveServices struct {
-	Leave *leave.Service
-}
