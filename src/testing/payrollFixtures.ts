@@ -72,6 +72,7 @@ export function createRunSlip(overrides: Partial<Payslip> = {}): Payslip {
 
 export function createPayrollSettings(overrides: Partial<PayrollSettings> = {}): PayrollSettings {
   return {
+    companyId: COMPANY_ID,
     effectiveMonth: '2026-06',
     ruleSet: 'basicPay',
     pfRegistered: true,

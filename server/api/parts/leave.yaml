@@ -368,7 +368,7 @@ schemas:
     required: [status]
     properties:
       status: { $ref: '#/components/schemas/LeaveDecisionStatus' }
-      comment: { type: string, maxLength: 500, description: Required for a rejection. }
+      comment: { type: string, maxLength: 500, nullable: true, description: Required for a rejection. }
   LeaveApproval:
     type: object
     required: [request, memberName, department, balance, awayCount, awayNames]

@@ -613,8 +613,9 @@ schemas:
       reason: { type: string, maxLength: 200, description: 'Required by `payNoDays`, `markAbsent` and `swapDay`.' }
   PayrollSettings:
     type: object
-    required: [effectiveMonth, ruleSet, pfRegistered, esiRegistered, professionalTaxEnabled, halfDayIsHalfPay, specialIsExcluded, pfRate, pfWageCap, esiEmpRate, esiErRate, esiGrossLimit, professionalTax]
+    required: [companyId, effectiveMonth, ruleSet, pfRegistered, esiRegistered, professionalTaxEnabled, halfDayIsHalfPay, specialIsExcluded, pfRate, pfWageCap, esiEmpRate, esiErRate, esiGrossLimit, professionalTax]
     properties:
+      companyId: { type: string, format: uuid }
       effectiveMonth: { type: string, format: month }
       ruleSet: { $ref: '#/components/schemas/RuleSet' }
       pfRegistered: { type: boolean }

@@ -471,8 +471,8 @@ schemas:
       ownerName: { type: string, maxLength: 100 }
       office: { $ref: '#/components/schemas/OfficeInput' }
       address: { type: string, maxLength: 300 }
-      pan: { type: string, maxLength: 30 }
-      tan: { type: string, maxLength: 30 }
+      pan: { type: string, maxLength: 30, nullable: true }
+      tan: { type: string, maxLength: 30, nullable: true }
       locale: { $ref: '#/components/schemas/Language' }
       allowUnlocatedPunch: { type: boolean }
   CompanyUpdate:
@@ -662,16 +662,16 @@ schemas:
   MemberInput:
     description: >-
       Creation requires `name`, `doj`, and `mobile` unless `attendanceMode` is `manual`.
-      In an update, an omitted or masked field keeps its value, empty text clears an optional field,
+      In an update, an omitted, null or masked field keeps its value, empty text clears an optional field,
       and `salary` requires `effectiveFrom`.
     type: object
     properties:
       name: { type: string, maxLength: 100 }
       appRole: { $ref: '#/components/schemas/AppRole' }
       mobile: { type: string, maxLength: 30 }
-      email: { type: string, maxLength: 254 }
+      email: { type: string, maxLength: 254, nullable: true }
       language: { $ref: '#/components/schemas/Language' }
-      dob: { type: string, maxLength: 10, description: YYYY-MM-DD or empty. }
+      dob: { type: string, maxLength: 10, nullable: true, description: YYYY-MM-DD or empty. }
       gender: { $ref: '#/components/schemas/Gender' }
       relativeName: { type: string, maxLength: 100 }
       officialName: { type: string, maxLength: 85 }
@@ -688,9 +688,9 @@ schemas:
       bankAccount: { type: string, maxLength: 40 }
       ifsc: { type: string, maxLength: 30 }
       upiId: { type: string, maxLength: 100 }
-      pan: { type: string, maxLength: 30 }
-      uan: { type: string, maxLength: 30 }
-      esiNo: { type: string, maxLength: 30 }
+      pan: { type: string, maxLength: 30, nullable: true }
+      uan: { type: string, maxLength: 30, nullable: true }
+      esiNo: { type: string, maxLength: 30, nullable: true }
       notInEps: { type: boolean }
       oldTaxRegime: { type: boolean }
       salary: { $ref: '#/components/schemas/SalaryStructureInput' }

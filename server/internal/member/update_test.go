@@ -3,6 +3,7 @@ package member_test
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"strings"
 	"testing"
 
@@ -27,6 +28,17 @@ func TestUpdateKeepsOmittedAndMaskedFields(t *testing.T) {
 
 	expected.Department, expected.Version = "Sales", 2
 	assert.Equal(t, expected, owner.MustGetMember(added.ID))
+}
+
+func TestNullStandsForAnOmittedField(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).MustCreateCompany()
+	memberID := owner.MustAddMember(apitest.JSON{"pan": "ABCDE1234F"}).ID
+
+	body := `{"email": null, "dob": null, "pan": null, "uan": null, "esiNo": null}`
+	owner.SendBytes(http.MethodPatch, apitest.FormatMemberPath(memberID, ""), "application/json", []byte(body)).RequireSuccess()
+
+	assert.Equal(t, "ABCDE1234F", owner.MustGetMember(memberID).Pan)
 }
 
 func TestEmptyTextClearsAField(t *testing.T) {

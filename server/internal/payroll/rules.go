@@ -14,6 +14,7 @@ import (
 	"kaamkaaj/internal/apperror"
 	"kaamkaaj/internal/audit"
 	"kaamkaaj/internal/civil"
+	"kaamkaaj/internal/company"
 	"kaamkaaj/internal/database"
 	"kaamkaaj/internal/money"
 	"kaamkaaj/internal/optional"
@@ -45,7 +46,7 @@ func (s *Service) GetRules(ctx context.Context, actor access.Actor, month *civil
 	}
 	_, isLevied := statutory.GetProfessionalTaxSchedule(string(employer.State), *month)
 	return api.PayrollRules{
-		Settings: presentSettings(history.getSaved(*month), employer.State, *month),
+		Settings: presentSettings(history.getSaved(*month), employer, *month),
 		Answered: len(history) > 0, FirstOpenMonth: firstOpenMonth, StateLeviesProfessionalTax: isLevied,
 		DefaultPfWageCaps: api.PfWageCaps{
 			BasicPay: getDefaultWageCap(api.RuleSetBasicPay), LabourCode: getDefaultWageCap(api.RuleSetLabourCode),
@@ -78,7 +79,7 @@ func (s *Service) ListSettings(ctx context.Context, actor access.Actor, page dat
 	slices.Reverse(history)
 	history, nextCursor, err := database.SlicePage(history, page)
 	items := presentAll(history, func(settings *Settings) api.PayrollSettings {
-		return presentSettings(*settings, employer.State, settings.EffectiveMonth)
+		return presentSettings(*settings, employer, settings.EffectiveMonth)
 	})
 	return api.PayrollSettingsList{Items: items, NextCursor: nextCursor}, err
 }
@@ -100,7 +101,7 @@ func (s *Service) SaveSettings(ctx context.Context, actor access.Actor, input ap
 		if err := s.deps.DB.Session(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&settings).Error; err != nil {
 			return err
 		}
-		saved = presentSettings(settings, employer.State, settings.EffectiveMonth)
+		saved = presentSettings(settings, employer, settings.EffectiveMonth)
 		return s.deps.Audit.Record(ctx, actor, audit.Change{
 			Action: api.AuditActionPayrollSettingsChanged, Target: actor.CompanyID,
 			Before: describeSettings(previous), After: describeSettings(settings),
@@ -160,10 +161,10 @@ func assignRate(target *money.Rate, fraction *float64, field string) []api.Field
 func presentRate(rate money.Rate) float64 { return float64(rate) / float64(money.FullRate) }
 
 // presentSettings shows the professional tax table of month.
-func presentSettings(settings Settings, state api.StateCode, month civil.Month) api.PayrollSettings {
-	schedule := settings.getProfessionalTaxSchedule(state, month)
+func presentSettings(settings Settings, employer company.Company, month civil.Month) api.PayrollSettings {
+	schedule := settings.getProfessionalTaxSchedule(employer.State, month)
 	return api.PayrollSettings{
-		EffectiveMonth: settings.EffectiveMonth, RuleSet: settings.RuleSet,
+		CompanyID: employer.ID, EffectiveMonth: settings.EffectiveMonth, RuleSet: settings.RuleSet,
 		PfRegistered: settings.PFRegistered, EsiRegistered: settings.ESIRegistered, ProfessionalTaxEnabled: settings.ProfessionalTaxEnabled,
 		HalfDayIsHalfPay: settings.HalfDayIsHalfPay, SpecialIsExcluded: settings.SpecialIsExcluded,
 		PfRate: presentRate(settings.PFRate), PfWageCap: settings.PFWageCap,

@@ -19,6 +19,7 @@ func TestNewCompanyHasTheInitialSettingsUnanswered(t *testing.T) {
 	rules := f.getRules()
 
 	settings := rules.Settings
+	assert.Equal(t, f.owner.GetCompanyID(), settings.CompanyID)
 	assert.False(t, rules.Answered)
 	assert.Equal(t, []any{api.RuleSetBasicPay, true, true, false}, []any{settings.RuleSet, settings.PfRegistered, settings.EsiRegistered, settings.ProfessionalTaxEnabled})
 	assert.Equal(t, []float64{0.12, 0.0075, 0.0325}, []float64{settings.PfRate, settings.EsiEmpRate, settings.EsiErRate})
