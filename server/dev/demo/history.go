@@ -83,10 +83,10 @@ func (s *seeder) addPunch(actor access.Actor, punchType api.PunchType, at time.T
 		return
 	}
 	reading := attendance.Reading{Lat: lat, Lng: officeLng, AccuracyM: new(12.0)}
-	placement, flags := attendance.PlaceReading(reading, api.LocationPolicyAnyOffice, uuid.Nil, s.offices)
+	location, flags := attendance.EvaluateLocation(reading, api.LocationPolicyAnyOffice, uuid.Nil, s.offices)
 	s.punches = append(s.punches, attendance.Punch{
 		ID: uuid.New(), CompanyID: actor.CompanyID, MemberID: actor.MemberID, Sequence: len(s.punches) + 1,
-		PunchEvent: attendance.PunchEvent{Type: punchType, At: at, Flags: flags}, DeviceAt: at, Placement: placement,
+		PunchEvent: attendance.PunchEvent{Type: punchType, At: at, Flags: flags}, DeviceAt: at, Location: location,
 	})
 }
 

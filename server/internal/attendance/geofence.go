@@ -21,8 +21,8 @@ type Reading struct {
 	AccuracyM *float64
 }
 
-// Placement is what a punch keeps of its reading.
-type Placement struct {
+// Location is what a punch keeps of its reading.
+type Location struct {
 	Lat, Lng       *float64
 	AccuracyM      *float64
 	OfficeName     *string
@@ -30,33 +30,33 @@ type Placement struct {
 	InsideGeofence bool
 }
 
-// PlaceReading measures reading against the offices that policy allows. It names the nearest office whose geofence
+// EvaluateLocation measures reading against the offices that policy allows. It names the nearest office whose geofence
 // contains the reading, or else the nearest office. Under the anywhere policy it keeps nothing of a reading outside.
-func PlaceReading(reading Reading, policy api.LocationPolicy, assignedOfficeID uuid.UUID, offices []company.Office) (Placement, FlagSet) {
+func EvaluateLocation(reading Reading, policy api.LocationPolicy, assignedOfficeID uuid.UUID, offices []company.Office) (Location, FlagSet) {
 	allowanceM := 0.0
 	if reading.AccuracyM != nil {
 		allowanceM = min(*reading.AccuracyM, maxAccuracyAllowanceM)
 	}
-	placement := Placement{Lat: &reading.Lat, Lng: &reading.Lng, AccuracyM: reading.AccuracyM}
+	location := Location{Lat: &reading.Lat, Lng: &reading.Lng, AccuracyM: reading.AccuracyM}
 	for _, office := range offices {
 		if policy == api.LocationPolicyAssignedOffice && office.ID != assignedOfficeID {
 			continue
 		}
 		distanceM := measureDistanceM(reading, office)
-		placement.consider(office.Name, int(math.Round(distanceM)), distanceM <= float64(office.RadiusM)+allowanceM)
+		location.consider(office.Name, int(math.Round(distanceM)), distanceM <= float64(office.RadiusM)+allowanceM)
 	}
 	switch {
-	case placement.InsideGeofence:
-		return placement, 0
+	case location.InsideGeofence:
+		return location, 0
 	case policy == api.LocationPolicyAnywhere:
-		return Placement{}, 0
+		return Location{}, 0
 	default:
-		return placement, FlagOutsideGeofence
+		return location, FlagOutsideGeofence
 	}
 }
 
-// consider replaces the placement's office if the given one is a better match.
-func (p *Placement) consider(officeName string, distanceM int, isInside bool) {
+// consider replaces the location's office if the given one is a better match.
+func (p *Location) consider(officeName string, distanceM int, isInside bool) {
 	isBetter := p.DistanceM == nil || (isInside && !p.InsideGeofence) || (isInside == p.InsideGeofence && distanceM < *p.DistanceM)
 	if isBetter {
 		p.OfficeName, p.DistanceM, p.InsideGeofence = &officeName, &distanceM, isInside

@@ -18,9 +18,9 @@ var (
 	warehouseOffice = company.Office{ID: uuid.New(), Name: "Warehouse", Lat: 12.97 + 400.0/metresPerDegreeOfLatitude, Lng: 77.59, RadiusM: 280}
 )
 
-func placeNorthOfShop(distanceM, accuracyM float64, policy api.LocationPolicy) (attendance.Placement, attendance.FlagSet) {
+func placeNorthOfShop(distanceM, accuracyM float64, policy api.LocationPolicy) (attendance.Location, attendance.FlagSet) {
 	reading := attendance.Reading{Lat: shopOffice.Lat + distanceM/metresPerDegreeOfLatitude, Lng: shopOffice.Lng, AccuracyM: &accuracyM}
-	return attendance.PlaceReading(reading, policy, shopOffice.ID, []company.Office{shopOffice, warehouseOffice})
+	return attendance.EvaluateLocation(reading, policy, shopOffice.ID, []company.Office{shopOffice, warehouseOffice})
 }
 
 func TestGeofence(t *testing.T) {
@@ -43,18 +43,18 @@ func TestGeofence(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			placement, flags := placeNorthOfShop(testCase.distanceM, testCase.accuracyM, testCase.policy)
+			location, flags := placeNorthOfShop(testCase.distanceM, testCase.accuracyM, testCase.policy)
 
-			assert.Equal(t, &testCase.expectedOffice, placement.OfficeName)
-			assert.Equal(t, testCase.expectedInside, placement.InsideGeofence)
+			assert.Equal(t, &testCase.expectedOffice, location.OfficeName)
+			assert.Equal(t, testCase.expectedInside, location.InsideGeofence)
 			assert.Equal(t, !testCase.expectedInside, flags.Has(attendance.FlagOutsideGeofence))
 		})
 	}
 }
 
 func TestAnywherePolicyNeitherFlagsNorKeepsAReadingOutside(t *testing.T) {
-	placement, flags := placeNorthOfShop(2000, 10, api.LocationPolicyAnywhere)
+	location, flags := placeNorthOfShop(2000, 10, api.LocationPolicyAnywhere)
 
-	assert.Zero(t, placement)
+	assert.Zero(t, location)
 	assert.Zero(t, flags)
 }

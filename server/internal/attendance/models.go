@@ -18,7 +18,7 @@ type Punch struct {
 	Sequence int
 	PunchEvent
 	DeviceAt time.Time
-	Placement
+	Location
 }
 
 // Correction replaces the derived status of one day. The day's punches stay as they are.

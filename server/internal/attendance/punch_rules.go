@@ -20,7 +20,7 @@ func buildPunch(input api.PunchInput, workplace *member.Workplace, now time.Time
 	if !person.IsEmployedOn(workDay.Date) {
 		return Punch{}, workDay, newNotEmployedError(workDay.Date)
 	}
-	placement, locationFlags, err := resolvePlacement(input, workplace)
+	location, locationFlags, err := resolveLocation(input, workplace)
 	return Punch{
 		MemberID:  person.ID,
 		ID:        input.ID,
@@ -28,7 +28,7 @@ func buildPunch(input api.PunchInput, workplace *member.Workplace, now time.Time
 		// PostgreSQL keeps microseconds, and a resent punch must equal the first answer.
 		PunchEvent: PunchEvent{Type: input.Type, At: at.Truncate(time.Microsecond), Flags: timeFlags | locationFlags},
 		DeviceAt:   input.DeviceAt.Truncate(time.Microsecond),
-		Placement:  placement,
+		Location:   location,
 	}, workDay, err
 }
 
@@ -50,7 +50,7 @@ func resolvePunchTime(input api.PunchInput, workplace *member.Workplace, now tim
 	}
 }
 
-func resolvePlacement(input api.PunchInput, workplace *member.Workplace) (Placement, FlagSet, error) {
+func resolveLocation(input api.PunchInput, workplace *member.Workplace) (Location, FlagSet, error) {
 	var flags FlagSet
 	if optional.Get(input.Mocked) {
 		flags = FlagMockedLocation
@@ -58,16 +58,16 @@ func resolvePlacement(input api.PunchInput, workplace *member.Workplace) (Placem
 	switch {
 	case input.Lat != nil && input.Lng != nil:
 		reading := Reading{Lat: *input.Lat, Lng: *input.Lng, AccuracyM: input.AccuracyM}
-		placement, distanceFlags := PlaceReading(reading, workplace.Member.LocationPolicy, workplace.Member.OfficeID, workplace.Offices)
-		return placement, flags | distanceFlags, nil
+		location, distanceFlags := EvaluateLocation(reading, workplace.Member.LocationPolicy, workplace.Member.OfficeID, workplace.Offices)
+		return location, flags | distanceFlags, nil
 	case input.Lat != nil:
-		return Placement{}, 0, apperror.InvalidField("lng", api.FieldErrorCodeRequired)
+		return Location{}, 0, apperror.InvalidField("lng", api.FieldErrorCodeRequired)
 	case input.Lng != nil:
-		return Placement{}, 0, apperror.InvalidField("lat", api.FieldErrorCodeRequired)
+		return Location{}, 0, apperror.InvalidField("lat", api.FieldErrorCodeRequired)
 	case workplace.AllowUnlocatedPunch:
-		return Placement{}, flags | FlagNoLocation, nil
+		return Location{}, flags | FlagNoLocation, nil
 	default:
-		return Placement{}, 0, apperror.New(api.ErrorCodeLocationRequired, "the company does not allow a punch without lat and lng")
+		return Location{}, 0, apperror.New(api.ErrorCodeLocationRequired, "the company does not allow a punch without lat and lng")
 	}
 }
 

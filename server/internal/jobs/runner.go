@@ -77,13 +77,6 @@ func (r *Runner) newScheduler(logger asynq.Logger) *asynq.Scheduler {
 	return asynq.NewScheduler(connection, &asynq.SchedulerOpts{Location: civil.IST, Logger: logger, LogLevel: asynq.WarnLevel})
 }
 
-// redisConnection gives the scheduler a client of its own, because the scheduler closes its client on shutdown.
-type redisConnection redis.Options
-
-func (options redisConnection) MakeRedisClient() any {
-	return redis.NewClient(new(redis.Options(options)))
-}
-
 // getRetryDelay doubles from one second up to maxRetryDelay.
 func getRetryDelay(retryCount int, _ error, _ *asynq.Task) time.Duration {
 	const maxExponent = 10

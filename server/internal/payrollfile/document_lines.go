@@ -162,7 +162,7 @@ func (b documentBuilder) buildEmployerContributions() api.SlipSection {
 			{Label: b.format(phraseEmployerESI), Amount: esi.Employer, Explanation: b.explainESI(esi.EmployerRate)},
 		}),
 		TotalLabel: b.format(phraseEmployerTotal),
-		Total:      pf.EmployerEPF + pf.EPS + pf.EDLI + esi.Employer,
+		Total:      b.Pay.GetEmployerContributions(),
 	}
 }
 

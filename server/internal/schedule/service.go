@@ -45,9 +45,6 @@ func (s *Service) resolveEffectiveDate(ctx context.Context, companyID uuid.UUID,
 	if requested != nil {
 		date = *requested
 	}
-	if s.PayrollHistory == nil {
-		return date, nil
-	}
 	month, err := s.PayrollHistory.GetLastFinalisedMonth(ctx, companyID)
 	if err != nil || month == nil || date > month.LastDay() {
 		return date, err

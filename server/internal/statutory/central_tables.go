@@ -26,12 +26,6 @@ const (
 	marchTDSDueDay = 30
 )
 
-// Headcounts from which registration is compulsory.
-const (
-	PFCompulsoryHeadcount  = 20
-	ESICompulsoryHeadcount = 10
-)
-
 var pfRevisions = []revision[PFRates]{
 	{
 		effectiveFrom: civil.MustParseDate("2026-04-01"),
