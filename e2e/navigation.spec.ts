@@ -29,6 +29,16 @@ test('a URL for another role opens Home', async ({ page, createCompany }) => {
   await expect(page).toHaveURL('/');
 });
 
+test('the tab bar is hidden while a form is open', async ({ page, createCompany }) => {
+  await openApp(page, await createCompany(), '/announcements');
+  await page.getByRole('button', { name: 'New announcement' }).click();
+  await expect(page.getByLabel('Title')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab')).toHaveCount(5);
+});
+
 test.describe('on a wide window', () => {
   test.use({ viewport: { width: 1280, height: 800 }, isMobile: false });
 

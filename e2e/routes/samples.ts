@@ -155,6 +155,7 @@ export const ROUTE_SAMPLES: Record<RouteName, RouteSample[]> = {
       async interact(page, { settings, common }) {
         await pressButton(page, settings.holiday.add);
         await pressButton(page, common.form.openCalendar);
+        await page.getByRole('dialog', { name: settings.holiday.date }).waitFor();
       },
     },
   ],

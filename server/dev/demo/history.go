@@ -2,6 +2,7 @@ package demo
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,7 +22,10 @@ const (
 	outsideIndex = 7
 )
 
-var leaveReasons = []string{"Family function", "Doctor's appointment", "Bank work", "School meeting", "Not feeling well"}
+var (
+	sickLeaveReasons = []string{"Doctor's appointment", "Not feeling well"}
+	leaveReasons     = append([]string{"Family function", "Bank work", "School meeting"}, sickLeaveReasons...)
+)
 
 func (s *seeder) replayHistory(ctx context.Context) error {
 	calendar, err := s.Schedule.LoadCalendar(ctx, s.owner.CompanyID, nil)
@@ -117,7 +121,10 @@ func (s *seeder) requestLeave(ctx context.Context, actor access.Actor, from, to 
 	if err != nil {
 		return api.LeaveRequest{}, err
 	}
-	const paidTypeCount = 2
-	typeID := leaveTypes[s.random.IntN(paidTypeCount)].ID
+	casualType, sickType := leaveTypes[0], leaveTypes[1]
+	typeID := casualType.ID
+	if slices.Contains(sickLeaveReasons, reason) {
+		typeID = sickType.ID
+	}
 	return s.Leave.CreateRequest(ctx, actor, api.LeaveRequestInput{TypeID: typeID, From: from, To: to, Reason: &reason})
 }

@@ -1,7 +1,8 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useApprovalCount } from '@/features/approvals/hooks/useApprovalCount';
 import { Avatar } from '@/shared/components/Avatar';
@@ -12,6 +13,7 @@ import { makeStyles } from '@/shared/theme/makeStyles';
 import { spacing } from '@/shared/theme/tokens';
 import { useCurrentMember } from '@/store/useSession';
 
+import { ROUTES } from './routeTable';
 import { TabButton, type TabButtonProps } from './TabButton';
 import type { Tab } from './tabs';
 
@@ -26,12 +28,25 @@ function ApprovalsTabButton(props: TabButtonProps) {
   return <TabButton {...props} badgeCount={useApprovalCount()} />;
 }
 
-/** The bottom bar, or the sidebar on wide windows. */
+function isFormOpen({ routes, index }: BottomTabBarProps['state']): boolean {
+  const screenName = routes[index] && getFocusedRouteNameFromRoute(routes[index]);
+  return ROUTES.some(({ name, presentation }) => name === screenName && presentation === 'modal');
+}
+
+/** The bottom bar, which gives its space to an open form, or the sidebar on wide windows. */
 export function TabBar({ tabs, isSidebar, state, navigation, insets }: TabBarProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const member = useCurrentMember();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  // On iOS the form's sheet covers the bar.
+  const isHidden = !isSidebar && Platform.OS !== 'ios' && isFormOpen(state);
+
+  useEffect(() => {
+    if (isHidden) reportHeight?.(0);
+  }, [isHidden, reportHeight]);
+
+  if (isHidden) return null;
 
   const buttons = tabs.map((tab, index) => {
     const route = state.routes[index];

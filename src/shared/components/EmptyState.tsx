@@ -27,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <Stack align="center" style={[styles.container, !compact && styles.padded]}>
+    <Stack align="center" style={[styles.container, compact ? styles.compact : styles.padded]}>
       <Illustration name={illustration} width={compact ? 112 : 160} />
       <Stack gap="xs">
         <Text variant="heading" align="center">
@@ -47,6 +47,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { width: '100%', maxWidth: 380, alignSelf: 'center' },
+  compact: { paddingVertical: spacing.md },
   padded: { paddingVertical: spacing.xxxl, paddingHorizontal: spacing.lg },
   action: { minWidth: 160, marginTop: spacing.xs },
 });

@@ -13,12 +13,21 @@ interface FilterChipsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Chips before the options, for a filter that must be seen without scrolling. */
+  leading?: ReactNode;
   /** Further chips after the options. */
   children?: ReactNode;
 }
 
 /** A single-choice row of chips that scrolls to the edges of the screen. */
-export function FilterChips<Value>({ label, options, value, onChange, children }: FilterChipsProps<Value>) {
+export function FilterChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  leading,
+  children,
+}: FilterChipsProps<Value>) {
   return (
     <ScrollView
       horizontal
@@ -27,6 +36,7 @@ export function FilterChips<Value>({ label, options, value, onChange, children }
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
+      {leading}
       <Row role="radiogroup" aria-label={label} gap="sm">
         {options.map((option) => (
           <Chip

@@ -77,7 +77,7 @@ export function ListScreen<Item>({
   );
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame narrow={narrow} {...frame}>
       <VirtualList
         data={items}
         keyExtractor={getKey}

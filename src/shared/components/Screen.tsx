@@ -18,7 +18,7 @@ export function Screen({ onRefresh, onScroll, narrow = false, children, ...frame
   const paddingBottom = useContentBottomPadding(frame);
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame narrow={narrow} {...frame}>
       <ScrollView
         refreshControl={refreshControl}
         onScroll={onScroll}

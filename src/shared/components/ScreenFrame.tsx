@@ -39,8 +39,9 @@ export function ScreenFrame({
   header,
   footer,
   floatingAction,
+  narrow = false,
   children,
-}: ScreenFrameProps & { children: ReactNode }) {
+}: ScreenFrameProps & { narrow?: boolean; children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -52,11 +53,16 @@ export function ScreenFrame({
         {children}
         {Boolean(header) && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
         {floatingAction && (
-          <Button
-            icon="add"
-            style={[styles.floatingButton, { bottom: spacing.lg + (footer ? 0 : bottomInset) }]}
-            {...floatingAction}
-          />
+          <View
+            style={[
+              contentStyles.column,
+              narrow && contentStyles.narrow,
+              styles.floatingArea,
+              { bottom: spacing.lg + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            <Button icon="add" style={styles.floatingButton} {...floatingAction} />
+          </View>
         )}
       </View>
       {Boolean(footer) && <PinnedFooter bottomInset={bottomInset}>{footer}</PinnedFooter>}
@@ -79,10 +85,8 @@ const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.header },
+  floatingArea: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
   floatingButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    maxWidth: '90%',
     minHeight: 54,
     paddingRight: spacing.xl,
     borderRadius: radii.full,

@@ -53,6 +53,7 @@ export function StatTile({ value, label, tone, variant = 'card', onPress }: Stat
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 80,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/useAdapters';
 import { Avatar } from '@/shared/components/Avatar';
@@ -15,6 +16,7 @@ import { toDate } from '@/shared/format/date';
 import { useFormat } from '@/shared/format/useFormat';
 import { useErrorText } from '@/shared/i18n/useErrorText';
 import type { Tone } from '@/shared/theme/themes';
+import { useIsWide } from '@/shared/theme/useIsWide';
 
 import { SwipeToApprove } from './SwipeToApprove';
 
@@ -50,6 +52,7 @@ export function ApprovalCard({
   const { t } = useTranslation('approvals');
   const { formatRelativeDate } = useFormat();
   const { haptics } = useAdapters();
+  const isWide = useIsWide();
   const getErrorText = useErrorText();
   const [isRejecting, setIsRejecting] = useState(false);
   // Stays true after a success, until the refetched inbox drops the card.
@@ -90,25 +93,29 @@ export function ApprovalCard({
             </Stack>
             <Pill {...kind} />
           </Row>
-          {children}
-          {error !== undefined && <Notice tone="danger" message={error} />}
-          <Row align="stretch">
-            <Button
-              fill
-              variant="tonal"
-              tone="danger"
-              label={t('reject')}
-              disabled={isDeciding}
-              onPress={() => setIsRejecting(true)}
-            />
-            <Button
-              fill
-              icon="checkmark"
-              label={approveLabel ?? t('approve')}
-              loading={isDeciding}
-              onPress={approveRequest}
-            />
-          </Row>
+          <Stack style={isWide && styles.wideBody}>
+            <Stack fill={isWide}>
+              {children}
+              {error !== undefined && <Notice tone="danger" message={error} />}
+            </Stack>
+            <Row align="stretch" style={isWide && styles.wideActions}>
+              <Button
+                fill
+                variant="tonal"
+                tone="danger"
+                label={t('reject')}
+                disabled={isDeciding}
+                onPress={() => setIsRejecting(true)}
+              />
+              <Button
+                fill
+                icon="checkmark"
+                label={approveLabel ?? t('approve')}
+                loading={isDeciding}
+                onPress={approveRequest}
+              />
+            </Row>
+          </Stack>
         </Card>
       </SwipeToApprove>
       <ReasonSheet
@@ -124,3 +131,8 @@ export function ApprovalCard({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wideBody: { flexDirection: 'row', alignItems: 'flex-end' },
+  wideActions: { width: 340 },
+});

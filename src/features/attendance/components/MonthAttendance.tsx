@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Columns } from '@/shared/components/Columns';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -52,11 +53,13 @@ export function MonthAttendance({ memberId, month, onChangeMonth, query }: Month
               message={t('month.empty.message')}
             />
           ) : (
-            <>
+            <Columns>
               <AttendanceCalendar month={month} days={items} onSelectDate={openDay} />
-              <MonthTotals counts={counts} />
-              <DailyLog days={items} onSelectDate={openDay} />
-            </>
+              <>
+                <MonthTotals counts={counts} />
+                <DailyLog days={items} onSelectDate={openDay} />
+              </>
+            </Columns>
           )
         }
       </QueryState>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/useAdapters';
 import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { Text } from '@/shared/components/Text';
@@ -20,7 +21,7 @@ export function ReminderSettings() {
   return (
     <>
       <SectionHeading title={t('reminders.title')} />
-      {canSchedule && (
+      {canSchedule ? (
         <Card gap="md">
           {(['in', 'out'] as const).map((type) => (
             <SwitchRow
@@ -31,11 +32,13 @@ export function ReminderSettings() {
               onChange={(isEnabled) => dispatch(reminderSwitched({ type, isEnabled }))}
             />
           ))}
+          <Text variant="small" color="textSecondary">
+            {t('reminders.skippedDays')}
+          </Text>
         </Card>
+      ) : (
+        <Notice icon="phone-portrait-outline" message={t('reminders.phoneOnly')} />
       )}
-      <Text variant="small" color="textSecondary">
-        {t(canSchedule ? 'reminders.skippedDays' : 'reminders.phoneOnly')}
-      </Text>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { Columns } from '@/shared/components/Columns';
 import { DateSwitcher } from '@/shared/components/DateSwitcher';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
@@ -128,10 +129,12 @@ export function TeamAttendanceList({
             : undefined
         }
       >
-        <DateSwitcher date={date} max={getToday()} onChange={setChosenDate} />
-        {isSearchable && (
-          <SearchField value={search} onChangeText={setSearch} placeholder={t('team.search')} />
-        )}
+        <Columns>
+          <DateSwitcher date={date} max={getToday()} onChange={setChosenDate} />
+          {isSearchable && (
+            <SearchField value={search} onChangeText={setSearch} placeholder={t('team.search')} />
+          )}
+        </Columns>
         {hasMembers && <TeamFilters filter={filter} counts={counts} onChange={setFilter} />}
       </ListScreen>
       {isExporting && <MusterRollSheet initialMonth={toMonth(date)} onClose={() => setIsExporting(false)} />}

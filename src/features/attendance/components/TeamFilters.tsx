@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
 import { FilterChips } from '@/shared/components/FilterChips';
 import { OptionSheet } from '@/shared/components/OptionSheet';
-import { Row } from '@/shared/components/Stack';
 import { useListOfficesQuery, type AttendanceCategory, type AttendanceCounts } from '@/store/api';
 import { ALL_RECORDS } from '@/store/pageLimits';
 
@@ -50,29 +49,29 @@ export function TeamFilters({ filter, counts, onChange }: TeamFiltersProps) {
         options={[{ value: undefined, label: t('common:all'), count: counts?.total }, ...statusOptions]}
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
+        leading={
+          <>
+            {offices.length > 1 && (
+              <Chip
+                icon="business-outline"
+                label={offices.find(({ id }) => id === filter.officeId)?.name ?? t('team.allOffices')}
+                selected={filter.officeId !== undefined}
+                onPress={() => setIsChoosingOffice(true)}
+              />
+            )}
+            {showsFlagged && (
+              <Chip
+                role="checkbox"
+                icon="flag-outline"
+                label={t('flagged')}
+                count={counts?.flagged}
+                selected={filter.flagged}
+                onPress={() => onChange({ ...filter, flagged: !filter.flagged })}
+              />
+            )}
+          </>
+        }
       />
-      {(showsFlagged || offices.length > 1) && (
-        <Row gap="sm" wrap>
-          {showsFlagged && (
-            <Chip
-              role="checkbox"
-              icon="flag-outline"
-              label={t('flagged')}
-              count={counts?.flagged}
-              selected={filter.flagged}
-              onPress={() => onChange({ ...filter, flagged: !filter.flagged })}
-            />
-          )}
-          {offices.length > 1 && (
-            <Chip
-              icon="business-outline"
-              label={offices.find(({ id }) => id === filter.officeId)?.name ?? t('team.allOffices')}
-              selected={filter.officeId !== undefined}
-              onPress={() => setIsChoosingOffice(true)}
-            />
-          )}
-        </Row>
-      )}
       {isChoosingOffice && (
         <OptionSheet
           title={t('team.office')}

@@ -17,7 +17,7 @@ export default function MyAttendanceScreen() {
   const queuedCount = useQueuedPunchCount();
 
   return (
-    <Screen narrow header={<HeaderBlock overlap title={t('month.title')} />} onRefresh={query.refetch}>
+    <Screen header={<HeaderBlock overlap title={t('month.title')} />} onRefresh={query.refetch}>
       {queuedCount > 0 && (
         <Notice
           tone="warning"

@@ -1,6 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Columns } from '@/shared/components/Columns';
 import { IconButton } from '@/shared/components/IconButton';
 import { InfoRow } from '@/shared/components/InfoRow';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -24,7 +25,7 @@ export function ProfileSections({ member, setup, onEdit }: ProfileSectionsProps)
   const { t } = useTranslation('common');
   const listSections = useProfileSections(setup);
 
-  return listSections(member).map(({ step, title, rows }) => (
+  const sections = listSections(member).map(({ step, title, rows }) => (
     <Fragment key={step}>
       <SectionHeading
         title={title}
@@ -37,6 +38,14 @@ export function ProfileSections({ member, setup, onEdit }: ProfileSectionsProps)
       </ListGroup>
     </Fragment>
   ));
+  const firstColumnLength = Math.ceil(sections.length / 2);
+
+  return (
+    <Columns>
+      <>{sections.slice(0, firstColumnLength)}</>
+      <>{sections.slice(firstColumnLength)}</>
+    </Columns>
+  );
 }
 
 function DetailRow({ row: { label, value, icon, isSensitive } }: { row: ProfileRow }) {

@@ -8,7 +8,6 @@ import type { Announcement } from '@/store/api';
 export function LatestAnnouncements({ announcements }: { announcements: readonly Announcement[] }) {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
-  if (announcements.length === 0) return null;
 
   return (
     <>

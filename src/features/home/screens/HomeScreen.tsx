@@ -1,5 +1,6 @@
 import { PunchCard } from '@/features/attendance/components/PunchCard';
 import { BirthdayCards } from '@/features/birthdays/components/BirthdayCards';
+import { Columns } from '@/shared/components/Columns';
 import { QueryState } from '@/shared/components/QueryState';
 import { Screen } from '@/shared/components/Screen';
 import { CardSkeleton, ListSkeleton } from '@/shared/components/Skeleton';
@@ -32,7 +33,7 @@ export default function HomeScreen() {
 }
 
 function HomeContent({ dashboard }: { dashboard: Dashboard }) {
-  const { punchStatus, team } = dashboard;
+  const { punchStatus, team, birthdays, announcements } = dashboard;
 
   return (
     <>
@@ -40,8 +41,10 @@ function HomeContent({ dashboard }: { dashboard: Dashboard }) {
       {!punchStatus && !team && <ManualAttendanceCard />}
       {team && <TeamOverview team={team} date={dashboard.date} />}
       <QuickActions />
-      <BirthdayCards birthdays={dashboard.birthdays} />
-      <LatestAnnouncements announcements={dashboard.announcements} />
+      <Columns>
+        {birthdays.length > 0 && <BirthdayCards birthdays={birthdays} />}
+        {announcements.length > 0 && <LatestAnnouncements announcements={announcements} />}
+      </Columns>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
 import { HeaderBlock } from '@/shared/components/HeaderBlock';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -35,41 +36,47 @@ export default function MoreScreen() {
           onPress={() => navigation.navigate('MyProfile')}
         />
       </ListGroup>
-      <MenuGroup name="personal" />
-      <MenuGroup name="workplace" />
-      <MenuGroup name="company" />
-      <MenuGroup name="app">
-        <ListRow
-          icon="language-outline"
-          tone="neutral"
-          title={t('switchLanguage', { lng: otherLanguage })}
-          subtitle={t('language')}
-          onPress={() => dispatch(languageChanged(otherLanguage))}
-        />
-        <ListRow
-          icon="contrast-outline"
-          tone="neutral"
-          title={t('appearance.title')}
-          subtitle={t(`appearance.${appearance}`)}
-          onPress={() => navigation.navigate('Appearance')}
-        />
-        <ListRow
-          icon="swap-horizontal-outline"
-          tone="neutral"
-          title={t(hasOtherCompanies ? 'switchCompany' : 'myCompanies')}
-          subtitle={member.companyName}
-          onPress={() => navigation.navigate('CompanyChooser')}
-        />
-      </MenuGroup>
-      <MenuGroup name="data" />
-      <Button
-        variant="outlined"
-        tone="danger"
-        icon="log-out-outline"
-        label={t('signOut')}
-        onPress={signOut}
-        style={{ marginTop: spacing.md }}
-      />
+      <Columns>
+        <>
+          <MenuGroup name="personal" />
+          <MenuGroup name="workplace" />
+          <MenuGroup name="company" />
+        </>
+        <>
+          <MenuGroup name="app">
+            <ListRow
+              icon="language-outline"
+              tone="neutral"
+              title={t('switchLanguage', { lng: otherLanguage })}
+              subtitle={t('language')}
+              onPress={() => dispatch(languageChanged(otherLanguage))}
+            />
+            <ListRow
+              icon="contrast-outline"
+              tone="neutral"
+              title={t('appearance.title')}
+              subtitle={t(`appearance.${appearance}`)}
+              onPress={() => navigation.navigate('Appearance')}
+            />
+            <ListRow
+              icon="swap-horizontal-outline"
+              tone="neutral"
+              title={t(hasOtherCompanies ? 'switchCompany' : 'myCompanies')}
+              subtitle={member.companyName}
+              onPress={() => navigation.navigate('CompanyChooser')}
+            />
+          </MenuGroup>
+          <MenuGroup name="data" />
+          <Button
+            variant="outlined"
+            tone="danger"
+            icon="log-out-outline"
+            label={t('signOut')}
+            onPress={signOut}
+            style={{ marginTop: spacing.md }}
+          />
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { Columns } from '@/shared/components/Columns';
 import { MonthPicker } from '@/shared/components/MonthPicker';
 import { Pill } from '@/shared/components/Pill';
 import { Row, Stack } from '@/shared/components/Stack';
@@ -40,26 +41,28 @@ export function NextPayrollCard({ due, runs }: { due: PayrollDue; runs: readonly
         </Text>
         <DeadlinePill daysLeft={due.daysLeft} />
       </Row>
-      <Stack gap="none">
-        <Text variant="headline">{formatMonth(due.month)}</Text>
-        <Text variant="small" color="textSecondary">
-          {t('runs.payday', { date: formatDate(due.payday) })}
-        </Text>
-      </Stack>
-      <Stack gap="xs">
-        <Button
-          label={t(due.runId ? 'runs.openDraft' : 'runs.generate')}
-          loading={isLoading}
-          onPress={() => openMonth(due.month)}
-        />
-        <Button
-          variant="text"
-          size="small"
-          label={t('runs.otherMonth')}
-          disabled={isLoading}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </Stack>
+      <Columns>
+        <Stack gap="none">
+          <Text variant="headline">{formatMonth(due.month)}</Text>
+          <Text variant="small" color="textSecondary">
+            {t('runs.payday', { date: formatDate(due.payday) })}
+          </Text>
+        </Stack>
+        <Stack gap="xs">
+          <Button
+            label={t(due.runId ? 'runs.openDraft' : 'runs.generate')}
+            loading={isLoading}
+            onPress={() => openMonth(due.month)}
+          />
+          <Button
+            variant="text"
+            size="small"
+            label={t('runs.otherMonth')}
+            disabled={isLoading}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Stack>
+      </Columns>
       {isPickerOpen && (
         <MonthPicker
           title={t('runs.pickMonth')}
