@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { makeStyles } from '@/shared/theme/makeStyles';
 import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
 
 import { CountBadge } from './CountBadge';
 import type { Option } from './option';
@@ -26,6 +27,7 @@ export function SegmentedControl<Value>({
   onHeader = false,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const selectedColor = useTheme().isDark ? 'onPrimary' : 'primary';
   const unselectedColor = onHeader ? 'onHeader' : 'textSecondary';
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, onHeader && styles.headerTrack]}>
@@ -39,7 +41,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="smallStrong" color={isSelected ? 'primary' : unselectedColor} align="center">
+            <Text variant="smallStrong" color={isSelected ? selectedColor : unselectedColor} align="center">
               {option.label}
             </Text>
             <CountBadge count={option.count ?? 0} />
@@ -50,7 +52,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, isDark }) => ({
   track: { flexDirection: 'row', padding: 2, borderRadius: radii.card, backgroundColor: colors.track },
   headerTrack: { backgroundColor: colors.headerOverlay },
   segment: {
@@ -63,5 +65,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.field,
   },
-  selected: { backgroundColor: colors.card, ...shadows.card },
+  // In the dark theme a card is darker than the track, and would look like the unselected segment.
+  selected: { backgroundColor: isDark ? colors.primary : colors.card, ...shadows.card },
 }));

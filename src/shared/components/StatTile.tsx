@@ -54,7 +54,7 @@ const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 80,
+    flexBasis: 72,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card,

@@ -57,7 +57,7 @@ export default {
       holiday: 'आज त्योहार की छुट्टी है',
       onLeave: 'आज आप छुट्टी पर हैं',
     },
-    workedOf: 'काम हुआ, {{total}} में से',
+    workedOf: 'काम हुआ (शिफ़्ट {{total}})',
     workedToday: 'आज काम हुआ',
     actions: {
       in: 'पंच इन करें',
