@@ -56,12 +56,13 @@ func (s *seeder) replayHistory(ctx context.Context) error {
 
 func (s *seeder) replayDay(ctx context.Context, index int, date civil.Date, shift schedule.Terms) error {
 	actor, draw := s.staff[index], s.random.Float64()
+	isOutside := index == outsideIndex && date.Weekday() == time.Thursday && s.today-date < 21
 	switch {
 	case index >= firstManualIndex:
 		return s.markDay(ctx, actor, date, draw < 3*absenceChance)
-	case draw < absenceChance:
+	case draw < absenceChance && !isOutside:
 		return nil
-	case draw < absenceChance+leaveChance:
+	case draw < absenceChance+leaveChance && !isOutside:
 		return s.takeLeave(ctx, actor, date)
 	}
 	arrival := shift.GetStart(date).Add(s.drawMinutes(-18, 8))
@@ -69,7 +70,7 @@ func (s *seeder) replayDay(ctx context.Context, index int, date civil.Date, shif
 		arrival = shift.GetStart(date).Add(s.drawMinutes(17, 45))
 	}
 	lat := officeLat + (s.random.Float64()-0.5)*0.0006
-	if index == outsideIndex && date.Weekday() == time.Thursday && s.today-date < 21 {
+	if isOutside {
 		lat += 0.018
 	}
 	s.addPunch(actor, api.PunchTypeIn, arrival, lat)
