@@ -1,3 +1,21 @@
 import type { CacheTags } from './cacheTags';
 
-export const opsCacheTags: CacheTags = {};
+export const opsCacheTags: CacheTags = {
+  getPlan: ['Company'],
+  redeemReceipt: ['Company'],
+  decideDeletionRequest: ['Members', 'Attendance', 'Birthdays', 'Notifications'],
+  listAuditEntries: [
+    'Advances',
+    'Attendance',
+    'Company',
+    'DeletionRequests',
+    'Holidays',
+    'Leave',
+    'LeaveTypes',
+    'Members',
+    'Offices',
+    'Payroll',
+    'PayrollSettings',
+    'Shifts',
+  ],
+};
