@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/adapters';
 import { createApp } from '@/app/createApp';
 
+import { FakeBillingGateway } from './fakeBillingGateway';
 import { FakePushGateway } from './fakePushGateway';
 import { TestLogins } from './TestLogins';
 
@@ -8,6 +9,7 @@ import { TestLogins } from './TestLogins';
 export function createDevApp(deviceAdapters: Adapters, serverUrl: string) {
   const adapters: Adapters = {
     ...deviceAdapters,
+    billingGateway: new FakeBillingGateway(),
     pushGateway: new FakePushGateway(deviceAdapters.notifications),
   };
   return createApp({ adapters, serverUrl, WelcomeFooter: () => <TestLogins serverUrl={serverUrl} /> });

@@ -1,3 +1,4 @@
+import type { BillingGateway } from './billingGateway';
 import type { DeviceStatus } from './deviceStatus';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
@@ -12,6 +13,8 @@ import type { TextSharing } from './textSharing';
 
 /** Everything the app needs from the device. An entry point passes one implementation to createApp. */
 export interface Adapters {
+  /** Absent in a build that has no store connection. */
+  billingGateway?: BillingGateway;
   deviceStatus: DeviceStatus;
   files: Files;
   haptics: Haptics;

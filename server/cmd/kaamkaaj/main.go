@@ -17,7 +17,7 @@ const usage = `usage: kaamkaaj COMMAND
   backup       write a backup now
   grant-plan   give a company a plan; see kaamkaaj grant-plan -help
 
-Settings come from environment variables; see docs/deployment.md.`
+Settings come from environment variables; see docs/deployment.md`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { OWNER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -6,4 +6,6 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const billingRoutes: RouteDefinitions = {};
+export const billingRoutes: RouteDefinitions = {
+  Plan: { path: 'plan', roles: OWNER_ROLES, load: () => import('./screens/PlanScreen') },
+};

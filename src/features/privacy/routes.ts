@@ -1,4 +1,4 @@
-import type { RouteDefinitions } from '@/shared/navigation/routes';
+import { OWNER_ROLES, type RouteDefinitions } from '@/shared/navigation/routes';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
@@ -9,4 +9,18 @@ declare module '@/shared/navigation/routes' {
   }
 }
 
-export const privacyRoutes: RouteDefinitions = {};
+export const privacyRoutes: RouteDefinitions = {
+  AuditLog: { path: 'activity', roles: OWNER_ROLES, load: () => import('./screens/AuditLogScreen') },
+  CompanyExport: { path: 'export', roles: OWNER_ROLES, load: () => import('./screens/CompanyExportScreen') },
+  DeleteCompany: {
+    path: 'delete-company',
+    roles: OWNER_ROLES,
+    presentation: 'modal',
+    load: () => import('./screens/DeleteCompanyScreen'),
+  },
+  DeletionRequest: {
+    path: 'delete-my-data',
+    roles: ['hr', 'employee'],
+    load: () => import('./screens/DeletionRequestScreen'),
+  },
+};

@@ -6,6 +6,7 @@ export const homeCacheTags: CacheTags = {
     'Attendance',
     'Birthdays',
     'Company',
+    'DeletionRequests',
     'Holidays',
     'Leave',
     'LeaveTypes',

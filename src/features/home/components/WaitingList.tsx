@@ -14,6 +14,7 @@ import type { PayrollDue, TeamSummary } from '@/store/api';
 const PENDING_KINDS = [
   { kind: 'leave', icon: 'sunny-outline', tone: 'primary' },
   { kind: 'corrections', icon: 'create-outline', tone: 'halfDay' },
+  { kind: 'deletions', icon: 'shield-outline', tone: 'warning' },
 ] as const;
 
 /** The payroll row is highlighted from this many days before the payroll day. */

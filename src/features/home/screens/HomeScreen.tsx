@@ -1,4 +1,5 @@
 import { PunchCard } from '@/features/attendance/components/PunchCard';
+import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { BirthdayCards } from '@/features/birthdays/components/BirthdayCards';
 import { Columns } from '@/shared/components/Columns';
 import { QueryState } from '@/shared/components/QueryState';
@@ -37,6 +38,7 @@ function HomeContent({ dashboard }: { dashboard: Dashboard }) {
 
   return (
     <>
+      <PlanBanner plan={dashboard} />
       <PunchCard status={punchStatus} />
       {!punchStatus && !team && <ManualAttendanceCard />}
       {team && <TeamOverview team={team} date={dashboard.date} />}

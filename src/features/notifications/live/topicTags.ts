@@ -3,7 +3,7 @@ import type { CacheTag } from '@/store/cacheTags/cacheTags';
 /** The cached data that each live topic makes stale. */
 export const TAGS_BY_TOPIC = {
   announcements: ['Announcements'],
-  approvals: ['Leave', 'Attendance'],
+  approvals: ['Leave', 'Attendance', 'DeletionRequests'],
   attendance: ['Attendance'],
   birthdays: ['Birthdays'],
   company: ['Company', 'Offices'],

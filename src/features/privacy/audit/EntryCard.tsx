@@ -28,7 +28,8 @@ export function EntryCard({ entry, onPress }: { entry: AuditEntry; onPress: () =
   const { t } = useTranslation('privacy');
   const subject = entry.memberName ?? entry.targetName;
   const notableChanges = sortChanges(entry.changes).filter(
-    (change) => isNotable(change) && !(change.field === 'name' && (change.before ?? change.after) === subject),
+    (change) =>
+      isNotable(change) && !(change.field === 'name' && (change.before ?? change.after) === subject),
   );
   const hiddenCount = notableChanges.length - MAX_SUMMARY_ROW_COUNT;
 

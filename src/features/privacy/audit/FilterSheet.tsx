@@ -23,7 +23,10 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
   const form = useAppForm({
     schema: z
       .object({ from: optionalDate, to: optionalDate })
-      .refine(({ from, to }) => to === '' || from <= to, { path: ['to'], message: t('audit.filters.toBeforeFrom') }),
+      .refine(({ from, to }) => to === '' || from <= to, {
+        path: ['to'],
+        message: t('audit.filters.toBeforeFrom'),
+      }),
     defaultValues: { from: filters.from ?? '', to: filters.to ?? '' },
     onSubmit: async ({ from, to }) => onApply({ ...people, from: from || undefined, to: to || undefined }),
   });

@@ -44,9 +44,11 @@ export function useValueText(): (field: AuditField, value: string) => string {
     days: (value) => formatDays(Number(value)),
     duration: (value) => formatDuration(Number(value)),
     distance: (value) => formatDistance(Number(value)),
-    weekdays: (value) => (value.match(/\d/g) ?? []).map((weekday) => formatWeekday(Number(weekday))).join(', '),
+    weekdays: (value) =>
+      (value.match(/\d/g) ?? []).map((weekday) => formatWeekday(Number(weekday))).join(', '),
   };
 
   // A newer server can send a field that this version of the app has no format for.
-  return (field, value) => (value && formatters[FIELD_FORMATS[field] ?? 'text'](value, field)) || t('audit.blank');
+  return (field, value) =>
+    (value && formatters[FIELD_FORMATS[field] ?? 'text'](value, field)) || t('audit.blank');
 }

@@ -29,17 +29,29 @@ export function DeletionRequestCard({ request }: { request: DeletionRequest }) {
   return (
     <Card variant="lead" gap="md">
       <Row wrap justify="space-between">
-        <Text variant="bodyStrong">{t('request.sentOn', { date: formatDate(toDate(request.createdAt)) })}</Text>
+        <Text variant="bodyStrong">
+          {t('request.sentOn', { date: formatDate(toDate(request.createdAt)) })}
+        </Text>
         <Pill tone={TONES[status]} label={t(`request.statuses.${status}`)} />
       </Row>
       {reason !== '' && <Text color="textSecondary">{reason}</Text>}
       {comment !== '' && (
-        <Notice tone="neutral" icon="chatbubble-outline" title={t('request.ownerComment')} message={comment} />
+        <Notice
+          tone="neutral"
+          icon="chatbubble-outline"
+          title={t('request.ownerComment')}
+          message={comment}
+        />
       )}
       {status === 'pending' && (
         <>
           <Text variant="small">{t('request.pendingHint')}</Text>
-          <Button variant="tonal" label={t('request.withdraw')} loading={isLoading} onPress={withdrawRequest} />
+          <Button
+            variant="tonal"
+            label={t('request.withdraw')}
+            loading={isLoading}
+            onPress={withdrawRequest}
+          />
         </>
       )}
     </Card>

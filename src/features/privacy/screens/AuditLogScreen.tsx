@@ -85,7 +85,9 @@ export default function AuditLogScreen() {
         />
         <ActiveFilters filters={filters} onChange={setFilters} onAdd={() => setOpenSheet('filters')} />
       </ListScreen>
-      {openSheet === 'filters' && <FilterSheet filters={filters} onApply={applyFilters} onClose={closeSheet} />}
+      {openSheet === 'filters' && (
+        <FilterSheet filters={filters} onApply={applyFilters} onClose={closeSheet} />
+      )}
       {typeof openSheet === 'object' && (
         <EntrySheet
           entry={openSheet}

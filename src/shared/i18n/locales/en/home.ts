@@ -25,6 +25,8 @@ export default {
     leave_other: '{{count}} leave requests',
     corrections_one: '{{count}} attendance correction',
     corrections_other: '{{count}} attendance corrections',
+    deletions_one: '{{count}} data deletion request',
+    deletions_other: '{{count}} data deletion requests',
     flagged_one: '{{count}} flagged punch today',
     flagged_other: '{{count}} flagged punches today',
     none: 'No requests to decide',

@@ -25,6 +25,8 @@ export default {
     leave_other: 'छुट्टी की {{count}} अर्ज़ियाँ',
     corrections_one: 'हाज़िरी सुधार की {{count}} अर्ज़ी',
     corrections_other: 'हाज़िरी सुधार की {{count}} अर्ज़ियाँ',
+    deletions_one: 'डेटा मिटाने की {{count}} अर्ज़ी',
+    deletions_other: 'डेटा मिटाने की {{count}} अर्ज़ियाँ',
     flagged_one: 'आज का {{count}} पंच जाँचना है',
     flagged_other: 'आज के {{count}} पंच जाँचने हैं',
     none: 'कोई अर्ज़ी बाकी नहीं',
