@@ -5,14 +5,23 @@ import type { KeyValueStorage } from '@/adapters/storage';
 import { api, type Dashboard } from './api';
 import type { RootState } from './rootReducer';
 import type { AppDispatch, AppThunk } from './store';
+import { readJson } from './storedJson';
 
 const STORAGE_KEY = 'home';
+
+/** Increment it when a `Dashboard` that an earlier release stored would no longer render. */
+const FORMAT_VERSION = 1;
+
+interface StoredHome {
+  version: number;
+  dashboard: Dashboard | undefined;
+}
 
 // Android keeps the store while no screen is mounted, and the next start may be offline.
 api.enhanceEndpoints({ endpoints: { getDashboard: { keepUnusedDataFor: Infinity } } });
 
 const selectHomeQuery = api.endpoints.getDashboard.select();
-const selectHome = (state: RootState) => selectHomeQuery(state).data;
+export const selectHome = (state: RootState) => selectHomeQuery(state).data;
 
 /** Stores Home, the only query that persists, and empties both caches on sign-out or a change of company. */
 export const createCacheMiddleware =
@@ -31,16 +40,17 @@ export const createCacheMiddleware =
       storage.removeItem(STORAGE_KEY);
       dispatch(api.util.resetApiState());
     } else if (selectHome(current) && selectHome(current) !== selectHome(previous)) {
-      storage.setItem(STORAGE_KEY, JSON.stringify(selectHome(current)));
+      const stored: StoredHome = { version: FORMAT_VERSION, dashboard: selectHome(current) };
+      storage.setItem(STORAGE_KEY, JSON.stringify(stored));
     }
     return result;
   };
 
 /** Puts the stored Home into the query cache. It sends no request, because Android also starts the app headless. */
 export function restoreHome(dispatch: AppDispatch, storage: KeyValueStorage): void {
-  const json = storage.getItem(STORAGE_KEY);
-  if (!json) return;
-  const value = JSON.parse(json) as Dashboard;
+  const stored = readJson<StoredHome>(storage, STORAGE_KEY);
+  const value = stored?.version === FORMAT_VERSION ? stored.dashboard : undefined;
+  if (!value) return;
   dispatch(api.util.upsertQueryEntries([{ endpointName: 'getDashboard', arg: undefined, value }]));
 }
 

@@ -3,6 +3,7 @@ import { MEMBER_ID } from '@/testing/sessionFixtures';
 
 import { api } from './api';
 import { refreshHome } from './homeCache';
+import { selectClockOffsetMs } from './punchCardSlice';
 import { signOut } from './sessionActions';
 import { appearanceChanged, languageChanged } from './settingsSlice';
 
@@ -72,4 +73,39 @@ test('sign-out removes the session and Home, and keeps the settings', async () =
   expect(state.session.isSignedIn).toBe(false);
   expect(selectHome(state).data).toBeUndefined();
   expect(state.settings).toEqual({ language: 'hi', appearance: 'dark' });
+});
+
+test('ignores a Home that was stored in another format', async () => {
+  const { adapters, restartApp } = await createUsedDevice();
+  adapters.keyValueStorage.setItem('home', JSON.stringify({ version: 0, dashboard: { headcount: 4 } }));
+
+  expect(selectHome((await restartApp()).initialState).data).toBeUndefined();
+});
+
+test('starts with the defaults of a slice that is not JSON', async () => {
+  const { adapters, restartApp } = await createUsedDevice();
+  adapters.keyValueStorage.setItem('settings', '{"language":');
+
+  expect((await restartApp()).state.settings).toEqual({ language: 'en', appearance: 'system' });
+});
+
+test('gives its default to a field that an earlier release did not store', async () => {
+  const { adapters, restartApp } = await createUsedDevice();
+  adapters.keyValueStorage.setItem('settings', '{"language":"hi"}');
+
+  expect((await restartApp()).state.settings).toEqual({ language: 'hi', appearance: 'system' });
+});
+
+test('keeps the clock offset of the moment at which Home was received', async () => {
+  jest.setSystemTime(new Date('2026-06-09T04:00:00Z'));
+  const { store, adapters } = createTestStore({
+    stubs: { 'GET /dashboard': { punchStatus: { asOf: '2026-06-09T04:05:00Z' } } },
+  });
+  await store.dispatch(api.endpoints.getDashboard.initiate());
+  await jest.advanceTimersByTimeAsync(100);
+
+  jest.setSystemTime(new Date('2026-06-10T04:00:00Z'));
+  const restarted = createTestStore({ role: null, adapters, isOnline: false });
+
+  expect(selectClockOffsetMs(restarted.store.getState())).toBe(5 * 60_000);
 });

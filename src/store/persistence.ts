@@ -3,13 +3,15 @@ import type { Store } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '@/adapters/storage';
 
 import { PERSISTED_SLICES, type RootState } from './rootReducer';
+import { readJson } from './storedJson';
 
-export function loadSlices(storage: KeyValueStorage): Partial<RootState> {
-  const entries = PERSISTED_SLICES.flatMap((name) => {
-    const json = storage.getItem(name);
-    return json ? [[name, JSON.parse(json)]] : [];
-  });
-  return Object.fromEntries(entries) as Partial<RootState>;
+/** Returns `defaults` with the stored slices applied. A field that an earlier release did not store keeps its default. */
+export function loadSlices(storage: KeyValueStorage, defaults: RootState): RootState {
+  const entries = PERSISTED_SLICES.map((name) => [
+    name,
+    { ...defaults[name], ...readJson<object>(storage, name) },
+  ]);
+  return { ...defaults, ...Object.fromEntries(entries) };
 }
 
 /** Writes synchronously, so a slice is stored by the time `dispatch` returns. */

@@ -9,11 +9,12 @@ export interface QueuedPunch {
   input: Omit<PunchInput, 'queued'>;
 }
 
-export interface RefusedPunch extends QueuedPunch {
+interface RefusedPunch extends QueuedPunch {
   error: ApiError;
 }
 
-interface PunchQueueState {
+/** Devices hold this shape with unsent punches in it, so a release may add to it but must still read it. */
+export interface PunchQueueState {
   /** Oldest first. It outlasts a sign-out, and each punch waits for its own member to sign in again. */
   queued: QueuedPunch[];
   refused: RefusedPunch[];
@@ -29,6 +30,7 @@ export const punchQueueSlice = createSlice({
   name: 'punchQueue',
   initialState,
   reducers: {
+    punchQueueReloaded: (_state, { payload }: PayloadAction<PunchQueueState>) => payload,
     punchQueued(state, { payload }: PayloadAction<QueuedPunch>) {
       state.queued.push(payload);
     },
@@ -38,7 +40,7 @@ export const punchQueueSlice = createSlice({
     punchRefused(state, { payload }: PayloadAction<RefusedPunch>) {
       state.queued = removePunch(state.queued, payload.input.id);
       const { id, type, deviceAt } = payload.input;
-      state.refused.push({ ...payload, input: { id, type, deviceAt } });
+      state.refused = [...removePunch(state.refused, id), { ...payload, input: { id, type, deviceAt } }];
     },
     refusalDismissed(state, { payload: id }: PayloadAction<string>) {
       state.refused = removePunch(state.refused, id);
@@ -52,5 +54,6 @@ export const punchQueueSlice = createSlice({
   },
 });
 
-export const { punchQueued, punchStored, punchRefused, refusalDismissed } = punchQueueSlice.actions;
+export const { punchQueueReloaded, punchQueued, punchStored, punchRefused, refusalDismissed } =
+  punchQueueSlice.actions;
 export const { selectQueuedPunches, selectRefusedPunches } = punchQueueSlice.selectors;

@@ -10,8 +10,10 @@ import { connectionChanged } from './connectionSlice';
 import { createCacheMiddleware, restoreHome } from './homeCache';
 import { createHttpClient } from './httpClient';
 import { loadSlices, persistSlices } from './persistence';
+import { createPunchQueueMiddleware } from './punchQueueStorage';
 import { rootReducer, type RootState } from './rootReducer';
 import type { Services } from './services';
+import { languageChanged } from './settingsSlice';
 
 interface StoreOptions {
   adapters: Adapters;
@@ -33,16 +35,14 @@ export function createStore({ adapters, serverUrl, deviceLanguage, transport }: 
     serverUrl,
     credentials: { accessToken: null, pendingRefresh: null },
   };
-  const preloadedState: Partial<RootState> = {
-    settings: { language: deviceLanguage, appearance: 'system' },
-    ...loadSlices(storage),
-  };
+  const defaults = rootReducer(undefined, languageChanged(deviceLanguage));
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState,
+    preloadedState: loadSlices(storage, defaults),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: services } }).concat(
         createCacheMiddleware(storage),
+        createPunchQueueMiddleware(storage),
         api.middleware,
       ),
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { LocationResult } from '@/adapters/location';
 import { toInstant } from '@/shared/format/date';
-import type { PunchStatus } from '@/store/api';
+import { api, type PunchStatus } from '@/store/api';
 import {
   createDay,
   createPunch,
@@ -14,6 +14,7 @@ import {
 } from '@/testing/attendanceFixtures';
 import { createMemoryStorage, OFFICE_POSITION } from '@/testing/createFakeAdapters';
 import type { TestOptions } from '@/testing/createTestStore';
+import { createDashboard } from '@/testing/dashboardFixtures';
 import { renderComponent } from '@/testing/render';
 import { createProblem } from '@/testing/stubServer';
 
@@ -240,10 +241,15 @@ test('a cached status moves on to the next work day without a connection', () =>
   expect(screen.getByRole('button', { name: 'Punch in' })).toBeOnTheScreen();
 });
 
-test('a device with the wrong date can still punch out', () => {
+test('a device with the wrong date can still punch out', async () => {
   setDeviceTime('2027-03-01', '12:00');
 
-  renderCard(PUNCHED_IN);
+  const { store } = renderCard(PUNCHED_IN, {
+    stubs: { 'GET /dashboard': createDashboard({ punchStatus: PUNCHED_IN }) },
+  });
+
+  await act(() => store.dispatch(api.endpoints.getDashboard.initiate()));
+  await advanceTime(100);
 
   expect(screen.getByRole('button', { name: 'Punch out' })).toBeOnTheScreen();
 });

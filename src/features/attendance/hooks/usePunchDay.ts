@@ -1,10 +1,10 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useAdapters } from '@/adapters/useAdapters';
 import type { PunchStatus } from '@/store/api';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectClockOffsetMs, selectRecentPunches, serverTimeReceived } from '@/store/punchCardSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectClockOffsetMs, selectRecentPunches } from '@/store/punchCardSlice';
 import { selectQueuedPunches } from '@/store/punchQueueSlice';
 
 import { buildPunchDay, type PunchDay } from '../punch/punchDay';
@@ -29,7 +29,6 @@ function useDeviceTimeMs(): number {
 
 /** Returns the current work day. It needs no connection: `status` may come from the cache. */
 export function usePunchDay(status: PunchStatus): PunchDay {
-  const dispatch = useAppDispatch();
   const deviceTimeMs = useDeviceTimeMs();
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const recentPunches = useAppSelector(selectRecentPunches);
@@ -37,10 +36,6 @@ export function usePunchDay(status: PunchStatus): PunchDay {
     (state) => selectQueuedPunches(state, status.today.memberId),
     shallowEqual,
   );
-
-  useLayoutEffect(() => {
-    dispatch(serverTimeReceived({ asOf: status.asOf, deviceTimeMs: Date.now() }));
-  }, [dispatch, status.asOf]);
 
   return buildPunchDay({ status, recentPunches, queuedPunches, deviceTimeMs, clockOffsetMs });
 }

@@ -68,6 +68,8 @@ test.each([
   ['a server error', createProblem(500, 'INTERNAL')],
   ['an expired token', createProblem(401, 'UNAUTHENTICATED')],
   ['an expired plan', createProblem(403, 'PLAN_EXPIRED')],
+  ["a proxy's 409", createProblem(409, 'UNAVAILABLE')],
+  ["a captive portal's page", () => '<html>Sign in to Wi-Fi</html>'],
 ])('%s keeps the punch', async (_name, stub) => {
   const { store } = startApp(stub);
 
@@ -109,6 +111,32 @@ test('a queued punch waits for its own member and is never sent as another', asy
   await store.dispatch(startSession(createSession('employee')));
   await store.dispatch(replayPunches());
   expect(listSentPunches()).toHaveLength(1);
+});
+
+test('a browser tab keeps and sends the punch that another tab queued', async () => {
+  const storage = createMemoryStorage();
+  const firstTab = startApp(NETWORK_FAILURE, storage);
+  const secondTab = startApp(createPunchStub(), storage);
+  await firstTab.store.dispatch(submitPunch(createQueuedPunch(0)));
+
+  await secondTab.store.dispatch(submitPunch(createQueuedPunch(1)));
+  await settleRequests();
+
+  expect(secondTab.listSentPunches().map(({ id }) => id)).toEqual(['punch-0', 'punch-1']);
+});
+
+// Devices hold this text. A release that changes the queue must still pass with it unchanged.
+test('a queue in the format of the first release is sent', async () => {
+  const storage = createMemoryStorage();
+  storage.setItem(
+    'punchQueue',
+    `{"queued":[{"memberId":"${MEMBER_ID}","input":{"id":"punch-0","type":"in","deviceAt":"2026-06-09T04:00:00.000Z","lat":12.97,"lng":77.59}}],"refused":[]}`,
+  );
+  const { store, listSentPunches } = startApp(createPunchStub(), storage);
+
+  await store.dispatch(replayPunches());
+
+  expect(listSentPunches()).toEqual([{ ...createQueuedPunch(0).input, queued: true }]);
 });
 
 const FAULTS = [

@@ -1,5 +1,5 @@
 import { api, type Punch } from '@/store/api';
-import { toApiError } from '@/store/apiError';
+import { toApiError, type ApiError } from '@/store/apiError';
 import {
   punchQueued,
   punchRefused,
@@ -7,13 +7,16 @@ import {
   selectQueuedPunches,
   type QueuedPunch,
 } from '@/store/punchQueueSlice';
+import { reloadPunchQueue } from '@/store/punchQueueStorage';
 import type { Services } from '@/store/services';
 import type { AppThunk } from '@/store/store';
 
 export type PunchOutcome = { status: 'stored'; punch: Punch } | { status: 'refused' } | { status: 'queued' };
 
-/** The statuses with which a business rule refuses a punch. Every other failure leaves it in the queue. */
-const REFUSAL_STATUSES: (number | null)[] = [409, 422];
+/** Reports whether a business rule refused the punch. UNAVAILABLE is the code of a proxy's response. */
+function isRefusal({ status, code }: ApiError): boolean {
+  return (status === 409 || status === 422) && code !== 'UNAVAILABLE';
+}
 
 /** The stores that are sending. One request at a time keeps the punches in order. */
 const sendingStores = new WeakSet<Services>();
@@ -26,18 +29,20 @@ const sendPunch =
     const result = await dispatch(api.endpoints.createPunch.initiate({ punchInput }, { track: false }));
     sendingStores.delete(services);
 
-    if (result.data) {
+    // A captive portal can answer 200 with a page of its own.
+    if (result.data?.id === punch.input.id) {
       dispatch(punchStored(result.data));
       return { status: 'stored', punch: result.data };
     }
     const error = toApiError(result.error);
-    if (!REFUSAL_STATUSES.includes(error.status)) return { status: 'queued' };
+    if (!isRefusal(error)) return { status: 'queued' };
     dispatch(punchRefused({ ...punch, error }));
     return { status: 'refused' };
   };
 
 /** Sends the current member's queued punches, oldest first, until one gets no final answer. */
 export const replayPunches = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+  dispatch(reloadPunchQueue());
   while (!sendingStores.has(services)) {
     const { member } = getState().session;
     const [punch] = member ? selectQueuedPunches(getState(), member.id) : [];
@@ -49,8 +54,8 @@ export const replayPunches = (): AppThunk<Promise<void>> => async (dispatch, get
 export const submitPunch =
   (punch: QueuedPunch): AppThunk<Promise<PunchOutcome>> =>
   async (dispatch, getState, services) => {
-    const isFirstInQueue = selectQueuedPunches(getState(), punch.memberId).length === 0;
     dispatch(punchQueued(punch));
+    const isFirstInQueue = selectQueuedPunches(getState(), punch.memberId).length === 1;
 
     // The member can change while the device reads its location.
     const { session, connection } = getState();
