@@ -1,4 +1,7 @@
-import type { Dashboard, TeamSummary } from '@/store/api';
+import { act } from '@testing-library/react-native';
+
+import { api, type Dashboard, type TeamSummary } from '@/store/api';
+import type { AppStore } from '@/store/store';
 
 export function createTeamSummary(overrides: Partial<TeamSummary> = {}): TeamSummary {
   return {
@@ -35,4 +38,15 @@ export function createDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
     announcements: [],
     ...overrides,
   };
+}
+
+/** Caches a Home whose plan has expired, which makes the app read-only. */
+export function expirePlan(store: AppStore): void {
+  const value = createDashboard({ planStatus: 'expired', planDaysLeft: undefined });
+  act(
+    () =>
+      void store.dispatch(
+        api.util.upsertQueryEntries([{ endpointName: 'getDashboard', arg: undefined, value }]),
+      ),
+  );
 }

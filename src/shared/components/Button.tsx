@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/shared/theme/themes';
@@ -12,6 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
+  /** While a promise that it returned is pending, further presses are ignored. */
   onPress: () => unknown;
   variant?: 'filled' | 'tonal' | 'outlined' | 'text';
   tone?: Tone;
@@ -41,6 +43,8 @@ export function Button({
 }: ButtonProps) {
   const { colors, tints } = useTheme();
   const isNarrow = useIsNarrow();
+  // `loading` changes only on a later render, too late for the second press of a double tap.
+  const isPending = useRef(false);
   const showsIcon = !loading && !(fill && isNarrow);
   const contentColor = variant === 'filled' ? 'onPrimary' : tone;
   const surfaces = {
@@ -50,12 +54,22 @@ export function Button({
     text: { paddingHorizontal: spacing.sm },
   };
 
+  function handlePress() {
+    if (isPending.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    isPending.current = true;
+    void result.finally(() => {
+      isPending.current = false;
+    });
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => void onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         styles[size],

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/shared/theme/makeStyles';
 import { radii, shadows, sizes, spacing } from '@/shared/theme/tokens';
+import { useIsReadOnly } from '@/store/useIsReadOnly';
 
 import { Button, type ButtonProps } from './Button';
 import { HeaderBar } from './HeaderBar';
@@ -19,7 +20,7 @@ export interface ScreenFrameProps {
   header?: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
-  /** The labelled floating button. The content gets enough padding to scroll clear of it. */
+  /** The labelled floating button, which starts a write and is hidden once the plan has expired. */
   floatingAction?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 }
 
@@ -43,6 +44,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps & { narrow?: boolean; children: ReactNode }) {
   const styles = useStyles();
+  const isReadOnly = useIsReadOnly();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
@@ -52,7 +54,7 @@ export function ScreenFrame({
       <View style={styles.body}>
         {children}
         {Boolean(header) && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
-        {floatingAction && (
+        {floatingAction && !isReadOnly && (
           <View
             style={[
               contentStyles.column,

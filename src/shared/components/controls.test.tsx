@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { expirePlan } from '@/testing/dashboardFixtures';
 import { renderComponent } from '@/testing/render';
 
 import { Button } from './Button';
@@ -8,6 +9,7 @@ import { Donut } from './Donut';
 import { FilterChips } from './FilterChips';
 import { MonthSwitcher } from './MonthSwitcher';
 import { ProgressBar, SplitBar } from './ProgressBar';
+import { Screen } from './Screen';
 import { SegmentedControl } from './SegmentedControl';
 import { TabStrip } from './TabStrip';
 
@@ -80,4 +82,23 @@ test.each([
   renderComponent(<Chart label="3 present" segments={segments} />);
 
   expect(screen.getByRole('img', { name: '3 present' })).toBeOnTheScreen();
+});
+
+test('a button ignores presses until the promise of the previous one settles', () => {
+  const onPress = jest.fn(() => new Promise(() => {}));
+  renderComponent(<Button label="Approve" onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Approve' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Approve' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('the floating button is hidden once the plan has expired', async () => {
+  const { store } = renderComponent(
+    <Screen floatingAction={{ label: 'Add', onPress: jest.fn() }}>{null}</Screen>,
+  );
+  expect(screen.getByRole('button', { name: 'Add' })).toBeOnTheScreen();
+  expirePlan(store);
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Add' })).toBeNull());
 });

@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
+import { ReadOnlyNotice } from '@/shared/components/ReadOnlyNotice';
 import { contentStyles, ScreenFrame, type ScreenFrameProps } from '@/shared/components/ScreenFrame';
 import { Row } from '@/shared/components/Stack';
 import { spacing } from '@/shared/theme/tokens';
+import { useIsReadOnly } from '@/store/useIsReadOnly';
 
 import { confirmDiscard } from './confirmDiscard';
 import { KeyboardLayout } from './keyboard';
@@ -20,6 +22,8 @@ interface FormScreenProps extends Omit<ScreenFrameProps, 'footer' | 'floatingAct
   submitLabel?: string;
   submitTone?: ButtonProps['tone'];
   submitDisabled?: boolean;
+  /** For a form that the server also accepts after the plan has expired. */
+  allowExpiredPlan?: boolean;
   /** Replaces `form.submit`, for a button that advances to the next step. */
   onSubmitPress?: () => unknown;
   /** A button before the submit button, such as "Back". */
@@ -39,6 +43,7 @@ export function FormScreen({
   submitLabel,
   submitTone,
   submitDisabled,
+  allowExpiredPlan = false,
   onSubmitPress = form.submit,
   secondaryAction,
   stepKey,
@@ -48,6 +53,7 @@ export function FormScreen({
 }: FormScreenProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly() && !allowExpiredPlan;
 
   usePreventRemove((form.isDirty || onStepBack !== undefined) && !form.isSubmitting, ({ data }) => {
     if (onStepBack && BACK_ACTION_TYPES.includes(data.action.type)) return onStepBack();
@@ -65,7 +71,7 @@ export function FormScreen({
           fill
           label={submitLabel ?? t('actions.save')}
           tone={submitTone}
-          disabled={submitDisabled}
+          disabled={submitDisabled || isReadOnly}
           loading={form.isSubmitting}
           onPress={onSubmitPress}
         />
@@ -86,6 +92,7 @@ export function FormScreen({
           ]}
         >
           <OfflineBanner />
+          {isReadOnly && <ReadOnlyNotice />}
           {children}
         </View>
       </KeyboardLayout>

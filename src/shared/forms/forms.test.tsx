@@ -4,6 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { createApiError } from '@/store/apiError';
+import { expirePlan } from '@/testing/dashboardFixtures';
 import { PREVIOUS_SCREEN_TEXT, renderComponent } from '@/testing/render';
 
 import { DateField } from './DateField';
@@ -186,4 +187,11 @@ test('Discard leaves a changed form', async () => {
   await pressButton('Discard');
 
   expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
+test('cannot be submitted once the plan has expired, and says so', async () => {
+  expirePlan(renderComponent(<SampleForm save={jest.fn()} />).store);
+
+  expect(await screen.findByText(/Nothing can be saved until the owner renews/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

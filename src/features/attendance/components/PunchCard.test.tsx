@@ -14,7 +14,7 @@ import {
 } from '@/testing/attendanceFixtures';
 import { createMemoryStorage, OFFICE_POSITION } from '@/testing/createFakeAdapters';
 import type { TestOptions } from '@/testing/createTestStore';
-import { createDashboard } from '@/testing/dashboardFixtures';
+import { createDashboard, expirePlan } from '@/testing/dashboardFixtures';
 import { renderComponent } from '@/testing/render';
 import { createProblem } from '@/testing/stubServer';
 
@@ -276,4 +276,11 @@ test('the card is in Hindi', () => {
   renderCard(undefined, { language: 'hi' });
 
   expect(screen.getByRole('button', { name: 'पंच इन करें' })).toBeOnTheScreen();
+});
+
+test('an expired plan is explained, and still allows a punch', async () => {
+  expirePlan(renderCard().store);
+
+  expect(await screen.findByText(/Punches stay on this device/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Punch in' })).toBeEnabled();
 });

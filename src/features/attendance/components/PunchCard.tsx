@@ -15,6 +15,7 @@ import { useFormat } from '@/shared/format/useFormat';
 import { sizes } from '@/shared/theme/tokens';
 import type { PunchStatus, WorkDay } from '@/store/api';
 import type { RecentPunch } from '@/store/punchCardSlice';
+import { useIsReadOnly } from '@/store/useIsReadOnly';
 
 import { usePlaceText } from '../hooks/usePlaceText';
 import { usePunchAction } from '../hooks/usePunchAction';
@@ -47,6 +48,7 @@ function ActivePunchCard({ status }: { status: PunchStatus }) {
   const nextType = day.state === 'in' ? 'out' : 'in';
   const { step, problem, startPunch, punchDespiteProblem } = usePunchAction(nextType);
   const queuedCount = useQueuedPunchCount();
+  const isReadOnly = useIsReadOnly();
   useReminders(status.workDays, day);
 
   const hasQueuedPunches = queuedCount > (step === 'sending' ? 1 : 0);
@@ -81,6 +83,7 @@ function ActivePunchCard({ status }: { status: PunchStatus }) {
           />
         )}
         <RefusedPunchNotices />
+        {isReadOnly && <Notice tone="warning" icon="lock-closed-outline" message={t('punch.planExpired')} />}
         {hasQueuedPunches && (
           <Text variant="small" color="textSecondary" align="center">
             {t('punch.queuedHint', { count: queuedCount })}

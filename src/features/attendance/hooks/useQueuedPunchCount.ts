@@ -1,9 +1,11 @@
 import { useAppSelector } from '@/store/hooks';
 import { selectQueuedPunches } from '@/store/punchQueueSlice';
-import { useCurrentMember } from '@/store/useSession';
+import { selectMember } from '@/store/sessionSlice';
 
 /** Returns the number of the current member's punches that the server has not received. */
 export function useQueuedPunchCount(): number {
-  const { id } = useCurrentMember();
-  return useAppSelector((state) => selectQueuedPunches(state, id).length);
+  return useAppSelector((state) => {
+    const member = selectMember(state);
+    return member ? selectQueuedPunches(state, member.id).length : 0;
+  });
 }

@@ -46,3 +46,15 @@ test('a refusal is shown and the reason is kept', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Forgot to punch out')).toBeOnTheScreen();
 });
+
+test('a day with a pending request shows that request and no form', async () => {
+  const log = { ...createAttendanceLog(createDay('absent')), correctionRequest: createCorrectionRequest() };
+  renderScreen(CorrectionRequestScreen, {
+    role: 'employee',
+    params: { date: WORK_DATE },
+    stubs: { 'GET /attendance/day': log },
+  });
+
+  expect(await screen.findByRole('button', { name: /Withdraw/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Reason')).toBeNull();
+});

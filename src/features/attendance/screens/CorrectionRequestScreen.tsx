@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { RecordLoader } from '@/shared/components/RecordLoader';
+import { Screen } from '@/shared/components/Screen';
 import { FormSkeleton } from '@/shared/components/Skeleton';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
@@ -22,6 +23,7 @@ import {
   type AttendanceLog,
 } from '@/store/api';
 
+import { RequestNotice } from '../components/DayNotices';
 import { DayPill } from '../components/DayPill';
 import { MAX_REASON_LENGTH } from '../correctionLimits';
 import { useDaySummary } from '../hooks/useDaySummary';
@@ -38,7 +40,15 @@ export default function CorrectionRequestScreen({ route, navigation }: ScreenPro
 
   return (
     <RecordLoader title={t('request.open')} query={query} skeleton={<FormSkeleton fieldCount={3} />}>
-      {(log) => <RequestForm log={log} onSent={navigation.goBack} />}
+      {(log) =>
+        log.correctionRequest?.status === 'pending' ? (
+          <Screen narrow title={t('request.open')}>
+            <RequestNotice request={log.correctionRequest} isOwn />
+          </Screen>
+        ) : (
+          <RequestForm log={log} onSent={navigation.goBack} />
+        )
+      }
     </RecordLoader>
   );
 }

@@ -7,6 +7,7 @@ import { DateSwitcher } from '@/shared/components/DateSwitcher';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListScreen } from '@/shared/components/ListScreen';
 import { Notice } from '@/shared/components/Notice';
+import { ReadOnlyNotice } from '@/shared/components/ReadOnlyNotice';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
 import { getToday } from '@/shared/format/date';
@@ -14,6 +15,7 @@ import { confirmDiscard } from '@/shared/forms/confirmDiscard';
 import { useErrorText } from '@/shared/i18n/useErrorText';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useCorrectAttendanceMutation } from '@/store/api';
+import { useIsReadOnly } from '@/store/useIsReadOnly';
 
 import { MarkingRow, type Mark } from '../components/MarkingRow';
 import { useMarkableDays } from '../hooks/useMarkableDays';
@@ -22,6 +24,7 @@ export default function MarkTeamScreen({ route, navigation }: ScreenProps<'MarkT
   const { t } = useTranslation('attendance');
   const { t: tCommon } = useTranslation('common');
   const getErrorText = useErrorText();
+  const isReadOnly = useIsReadOnly();
   const [date, setDate] = useState(route.params?.date ?? getToday());
   const [marks, setMarks] = useState<Record<string, Mark | undefined>>({});
   const [correctAttendance, { isLoading, isSuccess, error, reset }] = useCorrectAttendanceMutation();
@@ -63,10 +66,11 @@ export default function MarkTeamScreen({ route, navigation }: ScreenProps<'MarkT
 
   const footer = (
     <>
+      {isReadOnly && <ReadOnlyNotice />}
       {error !== undefined && <Notice tone="danger" message={getErrorText(error)} />}
       <Button
         label={items.length > 0 ? t('marking.save', { count: items.length }) : tCommon('actions.save')}
-        disabled={items.length === 0}
+        disabled={items.length === 0 || isReadOnly}
         loading={isLoading}
         onPress={saveMarks}
       />

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { punchQueued } from '@/store/punchQueueSlice';
 import { PREVIOUS_SCREEN_TEXT, renderScreen } from '@/testing/render';
-import { createMembership } from '@/testing/sessionFixtures';
+import { createMembership, MEMBER_ID } from '@/testing/sessionFixtures';
 import { createPage, createProblem, type Stubs } from '@/testing/stubServer';
 
 import CompanyChooserScreen from './CompanyChooserScreen';
@@ -53,4 +54,14 @@ test('a user in no company can create one', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Create company' }));
 
   expect(navigate).toHaveBeenCalledWith('CompanySetup');
+});
+
+test('asks before leaving a company with a queued punch', async () => {
+  const { server, store } = renderChooser();
+  const input = { id: 'punch-0', type: 'in', deviceAt: '2026-06-09T04:00:00Z' } as const;
+  act(() => void store.dispatch(punchQueued({ memberId: MEMBER_ID, input })));
+  await userEvent.press(await screen.findByText('Gupta Traders'));
+  await userEvent.press(await screen.findByRole('button', { name: 'Stay here' }));
+
+  expect(server.getRequests('POST /auth/refresh')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useQueuedPunchWarning } from '@/features/attendance/hooks/useQueuedPunchWarning';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -23,6 +24,7 @@ export default function CompanyChooserScreen({ navigation }: ScreenProps<'Compan
   const getErrorText = useErrorText();
   const dispatch = useAppDispatch();
   const session = useSession();
+  const confirmSwitch = useQueuedPunchWarning('switchCompany');
   const query = useListMembershipsQuery({}, { skip: !session.isSignedIn, refetchOnMountOrArgChange: true });
   const [pendingCompanyId, setPendingCompanyId] = useState<string | null>(null);
   const [switchError, setSwitchError] = useState<unknown>();
@@ -34,6 +36,7 @@ export default function CompanyChooserScreen({ navigation }: ScreenProps<'Compan
 
   async function selectCompany(companyId: string) {
     if (companyId === session.member?.companyId) return navigation.goBack();
+    if (!(await confirmSwitch())) return;
     setPendingCompanyId(companyId);
     setSwitchError(undefined);
     await dispatch(switchCompany(companyId)).catch(setSwitchError);

@@ -96,8 +96,10 @@ function StructureSheet({ structure, canDelete, onClose }: StructureSheetProps) 
       confirmLabel: t('common:actions.delete'),
       destructive: true,
     });
-    if (isConfirmed && (await reportWrite(deleteSalaryStructure({ id: structure.id }), t('salary.deleted'))))
-      onClose();
+    if (!isConfirmed) return;
+    await reportWrite(deleteSalaryStructure({ id: structure.id }), t('salary.deleted'));
+    // Also after a failure, because in a browser the sheet would cover the toast.
+    onClose();
   }
 
   return (

@@ -8,7 +8,7 @@ import {
   EMPLOYEE_ID,
 } from '@/testing/employeeFixtures';
 import { renderScreen } from '@/testing/render';
-import { createPage, createProblem, type Stubs } from '@/testing/stubServer';
+import { createPage, createProblem, NETWORK_FAILURE, type Stubs } from '@/testing/stubServer';
 
 import EmployeeDetailScreen from './EmployeeDetailScreen';
 
@@ -109,6 +109,13 @@ test('shares the invite', async () => {
   await pressButton('Share invite');
 
   await waitFor(() => expect(adapters.textSharing.shareText).toHaveBeenCalledWith('Join Verma Stores'));
+});
+
+test('says so when the invite cannot be loaded for sharing', async () => {
+  renderDetail({ status: 'invited' }, { stubs: { 'GET /members/:id/invite': NETWORK_FAILURE } });
+  await pressButton('Share invite');
+
+  expect(await screen.findByText(/needs an internet connection/)).toBeOnTheScreen();
 });
 
 test('reports an invite that could not be resent', async () => {

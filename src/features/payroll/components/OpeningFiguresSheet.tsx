@@ -40,7 +40,9 @@ export function OpeningFiguresSheet({
   });
 
   async function removeFigures() {
-    if (await reportWrite(deleteFigures({ id }), t('opening.removed'))) onClose();
+    await reportWrite(deleteFigures({ id }), t('opening.removed'));
+    // Also after a failure, because in a browser the sheet would cover the toast.
+    onClose();
   }
 
   return (

@@ -26,6 +26,7 @@ export function DeletionRequestSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <FormSheet
+      allowExpiredPlan
       form={form}
       title={t('request.sheetTitle')}
       subtitle={t('request.sheetSubtitle')}

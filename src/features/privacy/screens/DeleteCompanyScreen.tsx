@@ -37,7 +37,13 @@ export default function DeleteCompanyScreen() {
   });
 
   return (
-    <FormScreen form={form} title={t('company.title')} submitLabel={t('company.submit')} submitTone="danger">
+    <FormScreen
+      allowExpiredPlan
+      form={form}
+      title={t('company.title')}
+      submitLabel={t('company.submit')}
+      submitTone="danger"
+    >
       <Notice tone="danger" title={t('company.warningTitle')} message={t('company.warning', { name })}>
         {CONSEQUENCES.map((consequence) => (
           <Text key={consequence} variant="small">

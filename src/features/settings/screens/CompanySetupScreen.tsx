@@ -62,7 +62,7 @@ export default function CompanySetupScreen() {
 
   return (
     <FormProvider {...form}>
-      <FormScreen form={form} title={t('setup.title')} stepKey={step} {...stepProps}>
+      <FormScreen allowExpiredPlan form={form} title={t('setup.title')} stepKey={step} {...stepProps}>
         {step === 'business' ? (
           <>
             <StepIndicator title={t('setup.businessStep')} step={1} total={2} />

@@ -70,6 +70,8 @@ export default {
       out: 'Punched out at {{time}}',
     },
     saved: 'Saved',
+    planExpired:
+      'The company’s plan has ended. Punches stay on this device until the owner renews it, and nobody is marked absent.',
     savedOnDevice: 'Punch saved on this device',
     savedFlagged: 'Your punch is saved. HR will check it: {{reasons}}.',
     queued: 'Queued',
@@ -210,7 +212,20 @@ export default {
     open: 'Download the muster roll',
     title: 'Muster roll',
     description: 'An Excel file of everyone’s month, with totals and in and out times.',
-    saved: 'Muster roll saved',
+  },
+  queuedPunches: {
+    title_one: '{{count}} punch has not been sent yet',
+    title_other: '{{count}} punches have not been sent yet',
+    signOut: {
+      message: 'If you sign out now, your attendance stays unmarked until you sign in again on this device.',
+      confirm: 'Sign out anyway',
+      cancel: 'Stay signed in',
+    },
+    switchCompany: {
+      message: 'If you switch now, your attendance here stays unmarked until you switch back on this device.',
+      confirm: 'Switch anyway',
+      cancel: 'Stay here',
+    },
   },
   reminders: {
     title: 'Punch reminders',

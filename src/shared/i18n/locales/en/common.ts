@@ -32,6 +32,7 @@ export default {
     offlineMessage: 'Connect to the internet, then try again.',
     offlineBanner: 'You are offline. What you see may be out of date.',
     refreshFailed: 'Could not refresh. What you see may be out of date.',
+    readOnly: 'The company’s plan has ended. Nothing can be saved until the owner renews it.',
     noMatches: 'Nothing matches your search',
   },
   form: {

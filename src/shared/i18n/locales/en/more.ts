@@ -44,11 +44,4 @@ export default {
   switchCompany: 'Switch company',
   myCompanies: 'My companies',
   signOut: 'Sign out',
-  queuedPunches: {
-    title_one: '{{count}} punch has not been sent yet',
-    title_other: '{{count}} punches have not been sent yet',
-    message: 'If you sign out now, your attendance stays unmarked until you sign in again on this device.',
-    confirm: 'Sign out anyway',
-    cancel: 'Stay signed in',
-  },
 };

@@ -44,11 +44,4 @@ export default {
   switchCompany: 'कंपनी बदलें',
   myCompanies: 'मेरी कंपनियाँ',
   signOut: 'साइन आउट करें',
-  queuedPunches: {
-    title_one: '{{count}} पंच अभी भेजा नहीं गया है',
-    title_other: '{{count}} पंच अभी भेजे नहीं गए हैं',
-    message: 'अभी साइन आउट किया, तो इसी डिवाइस पर दोबारा साइन इन करने तक आपकी हाज़िरी नहीं लगेगी।',
-    confirm: 'फिर भी साइन आउट करें',
-    cancel: 'साइन इन रहने दें',
-  },
 };
