@@ -76,11 +76,6 @@ func wireWorkflows(h *httpapi.Handlers, d Dependencies) {
 		DB: d.DB, Audit: h.Audit, Companies: h.Companies, Schedule: h.Schedule, Members: h.Members, Leave: h.Leave,
 	})
 	h.PayrollFiles = payrollfile.NewService(h.Payroll, h.Members, d.Keyring, h.Audit)
-	h.Dashboard = &dashboard.Service{
-		DB: d.DB, Clock: d.Clock, Announcements: h.Announcements, Attendance: h.Attendance, Birthdays: h.Birthdays,
-		Companies: h.Companies, Leave: h.Leave, Notifications: h.Notifications, Payroll: h.Payroll,
-		CountPendingDeletions: h.Privacy.CountPendingRequests,
-	}
 	h.Privacy = privacy.NewService(privacy.Dependencies{
 		DB: d.DB, Clock: d.Clock, Logger: d.Logger, Keyring: d.Keyring, Messenger: d.Messenger, Audit: h.Audit, Live: h.Live,
 		Notifications: h.Notifications, Companies: h.Companies, Members: h.Members, Attendance: h.Attendance,
@@ -88,4 +83,9 @@ func wireWorkflows(h *httpapi.Handlers, d Dependencies) {
 			return jobs.CancelDeliveries(ctx, d.Redis, notificationIDs)
 		},
 	})
+	h.Dashboard = &dashboard.Service{
+		DB: d.DB, Clock: d.Clock, Announcements: h.Announcements, Attendance: h.Attendance, Birthdays: h.Birthdays,
+		Companies: h.Companies, Leave: h.Leave, Notifications: h.Notifications, Payroll: h.Payroll,
+		CountPendingDeletions: h.Privacy.CountPendingRequests,
+	}
 }
