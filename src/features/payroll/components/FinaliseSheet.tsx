@@ -25,6 +25,15 @@ interface FinaliseSheetProps {
   onClose: () => void;
 }
 
+/** Returns each `count` with the names that have it, the largest first. */
+function groupNamesByCount(items: readonly ReviewItem[]): [number, string[]][] {
+  const counts = [...new Set(items.map(({ count = 0 }) => count))].sort((first, second) => second - first);
+  return counts.map((count) => [
+    count,
+    items.filter((item) => item.count === count).map((item) => item.memberName),
+  ]);
+}
+
 /** Confirms finalising, and names everyone whom it pays unusually or leaves out. */
 export function FinaliseSheet({ run, review, onClose }: FinaliseSheetProps) {
   const { t } = useTranslation('payroll');
@@ -32,6 +41,9 @@ export function FinaliseSheet({ run, review, onClose }: FinaliseSheetProps) {
   const reportWrite = useReportedWrite();
   const [finaliseRun, { isLoading }] = useFinalisePayrollRunMutation();
   const month = formatMonth(run.month);
+  const untrackedLines = groupNamesByCount(listReviewItems(review, 'untrackedDays')).map(
+    ([dayCount, names]) => `${formatDays(dayCount)}: ${names.join(', ')}`,
+  );
 
   async function finalise() {
     await reportWrite(finaliseRun({ id: run.id, reviewedNet: run.totals.net }), t('finalise.done'));
@@ -63,7 +75,9 @@ export function FinaliseSheet({ run, review, onClose }: FinaliseSheetProps) {
       {renderNames('previousMonthDifference', t('finalise.differences'), (item) =>
         formatMoneyChange(item.amount ?? 0),
       )}
-      {renderNames('untrackedDays', t('finalise.untracked'), (item) => formatDays(item.count ?? 0))}
+      {untrackedLines.length > 0 && (
+        <Notice tone="warning" title={t('finalise.untracked')} message={untrackedLines.join('\n\n')} />
+      )}
     </BottomSheet>
   );
 }

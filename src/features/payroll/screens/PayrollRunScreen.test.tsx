@@ -176,10 +176,15 @@ describe('the review list', () => {
 
 describe('finalising', () => {
   test('names everyone paid for untracked days, and sends the reviewed total', async () => {
-    const { server } = renderRun(stubReview({ kind: 'untrackedDays', items: [{ ...RAVI, count: 10 }] }));
+    const items = [
+      { ...RAVI, count: 10 },
+      { memberId: 'gopal', memberName: 'Gopal Das', count: 25 },
+      { memberId: 'meena', memberName: 'Meena Iyer', count: 10 },
+    ];
+    const { server } = renderRun(stubReview({ kind: 'untrackedDays', items }));
 
     await pressButton('Finalise');
-    expect(screen.getByText('Ravi Kumar (10 days)')).toBeOnTheScreen();
+    expect(screen.getByText('25 days: Gopal Das 10 days: Ravi Kumar, Meena Iyer')).toBeOnTheScreen();
     await pressButton('Finalise and publish slips');
 
     await screen.findByText('Payroll finalised. Slips are published.');
