@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import type { AttendanceLog, PunchType } from '@/store/api.generated';
+import type { AttendanceLog } from '@/store/api.generated';
 
 import { OFFICE_COORDINATES, type ApiClient } from './support/apiClient';
+import { clickButton, getText } from './support/controls';
 import { expect, test as base } from './support/fixtures';
 import { openApp } from './support/openApp';
 
@@ -28,21 +27,11 @@ const test = base.extend<{ team: { owner: ApiClient; employee: ApiClient } }>({
   },
 });
 
-function punchOnAnotherDevice(employee: ApiClient, type: PunchType) {
-  const { latitude: lat, longitude: lng } = OFFICE_COORDINATES;
-  return employee.post('/punches', { id: randomUUID(), type, deviceAt: toTuesdayInstant('09:28'), lat, lng });
-}
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const findText = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-
 async function punchInOffline(page: Page) {
   await expect(page.getByRole('button', { name: 'Punch in' })).toBeVisible();
   await page.context().setOffline(true);
-  await pressButton(page, 'Punch in');
-  await expect(findText(page, 'Queued')).toBeVisible();
+  await clickButton(page, 'Punch in');
+  await expect(getText(page, 'Queued')).toBeVisible();
 }
 
 test('acceptance 3: a punch inside the radius shows In, and the log has it unflagged', async ({
@@ -51,9 +40,9 @@ test('acceptance 3: a punch inside the radius shows In, and the log has it unfla
 }) => {
   await openApp(page, team.employee);
 
-  await pressButton(page, 'Punch in');
+  await clickButton(page, 'Punch in');
   await expect(page.getByTestId('punch-card').getByText('In', { exact: true })).toBeVisible();
-  await pressButton(page, /Today’s log/);
+  await clickButton(page, /Today’s log/);
 
   const entry = page.getByRole('listitem').filter({ hasText: 'Punched in' });
   await expect(entry).toContainText('9:28 AM');
@@ -64,16 +53,16 @@ test('acceptance 3: a punch inside the radius shows In, and the log has it unfla
 test('acceptance 4: a punch 2 km away is flagged for HR, who accepts it', async ({ page, context, team }) => {
   await context.setGeolocation(TWO_KILOMETRES_NORTH);
   await openApp(page, team.employee);
-  await pressButton(page, 'Punch in');
-  await expect(findText(page, '2 km from Main shop')).toBeVisible();
+  await clickButton(page, 'Punch in');
+  await expect(getText(page, '2 km from Main shop')).toBeVisible();
 
   await openApp(page, team.owner, '/team');
   const row = page.getByRole('button', { name: /Ravi Kumar/ });
   await expect(row).toContainText('Flagged');
   await row.click();
-  await pressButton(page, 'Accept as it is');
-  await expect(findText(page, 'Checked and accepted')).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Accept as it is');
+  await expect(getText(page, 'Checked and accepted')).toBeVisible();
+  await clickButton(page, 'Back');
 
   await expect(row).not.toContainText('Flagged');
 });
@@ -81,11 +70,11 @@ test('acceptance 4: a punch 2 km away is flagged for HR, who accepts it', async 
 test('acceptance 5: a second punch in from an offline replay is refused', async ({ page, context, team }) => {
   await openApp(page, team.employee);
   await punchInOffline(page);
-  await punchOnAnotherDevice(team.employee, 'in');
+  await team.employee.punch('in', toTuesdayInstant('09:28'));
 
   await context.setOffline(false);
 
-  await expect(findText(page, 'Already punched in')).toBeVisible();
+  await expect(getText(page, 'Already punched in')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Punch out' })).toBeVisible();
 });
 
@@ -93,8 +82,8 @@ test('acceptance 6: a punch at 09:45 makes the day late', async ({ page, team, s
   await setClock(toTuesdayInstant('09:45'));
   await openApp(page, team.employee);
 
-  await pressButton(page, 'Punch in');
-  await expect(findText(page, 'Late')).toBeVisible();
+  await clickButton(page, 'Punch in');
+  await expect(getText(page, 'Late')).toBeVisible();
   await page.getByRole('tab', { name: 'Attendance' }).click();
 
   await expect(page.getByRole('button', { name: 'Tue, 09/06/2026, Late' })).toBeVisible();
@@ -111,8 +100,8 @@ test('acceptance 12: an offline punch is queued, then syncs with its original ti
   await setClock(toTuesdayInstant('09:35'));
 
   await context.setOffline(false);
-  await expect(findText(page, 'Queued')).toBeHidden();
-  await pressButton(page, /Today’s log/);
+  await expect(getText(page, 'Queued')).toBeHidden();
+  await clickButton(page, /Today’s log/);
 
   await expect(page.getByRole('listitem').filter({ hasText: 'Punched in' })).toContainText('9:28 AM');
 });
@@ -123,12 +112,12 @@ test('the app starts from its cache while the server is unreachable, and punches
   await page.route('**/api/v1/**', (route) => route.abort());
 
   await page.reload();
-  await pressButton(page, 'Punch in');
-  await expect(findText(page, 'Queued')).toBeVisible();
+  await clickButton(page, 'Punch in');
+  await expect(getText(page, 'Queued')).toBeVisible();
   await page.unrouteAll();
   await page.reload();
 
-  await expect(findText(page, 'At Main shop')).toBeVisible();
+  await expect(getText(page, 'At Main shop')).toBeVisible();
   expect(
     (await team.employee.get<AttendanceLog>(`/attendance/day?date=${TUESDAY}`)).day.punches,
   ).toHaveLength(1);
@@ -148,7 +137,7 @@ test('a punch reaches an open team list without a refresh', async ({ page, team 
   const row = page.getByRole('button', { name: /Ravi Kumar/ });
   await expect(row).toContainText('Not yet in');
 
-  await punchOnAnotherDevice(team.employee, 'in');
+  await team.employee.punch('in', toTuesdayInstant('09:28'));
 
   await expect(row).toContainText('Present');
 });
@@ -157,27 +146,27 @@ test('a punch reaches the owner’s Home without a refresh', async ({ page, team
   await openLiveApp(page, team.owner, '/');
   await expect(page.getByRole('button', { name: /^Not yet in\D*1/ })).toBeVisible();
 
-  await punchOnAnotherDevice(team.employee, 'in');
+  await team.employee.punch('in', toTuesdayInstant('09:28'));
 
   await expect(page.getByRole('button', { name: /^Present\D*1/ })).toBeVisible();
 });
 
 test('a forgotten punch-out is corrected through a request', async ({ page, team, setClock }) => {
-  await punchOnAnotherDevice(team.employee, 'in');
+  await team.employee.punch('in', toTuesdayInstant('09:28'));
   await setClock('2026-06-10T09:00:00+05:30');
   await openApp(page, team.employee);
-  await expect(findText(page, 'You did not punch out on Tue, 09/06/2026.')).toBeVisible();
-  await pressButton(page, 'Ask for a correction');
+  await expect(getText(page, 'You did not punch out on Tue, 09/06/2026.')).toBeVisible();
+  await clickButton(page, 'Ask for a correction');
   await page.getByLabel('Reason').fill('My phone was off');
-  await pressButton(page, 'Send request');
-  await expect(findText(page, 'Request sent for approval')).toBeVisible();
+  await clickButton(page, 'Send request');
+  await expect(getText(page, 'Request sent for approval')).toBeVisible();
 
   await openApp(page, team.owner, '/approvals');
-  await pressButton(page, 'Approve');
-  await expect(findText(page, 'My phone was off')).toBeHidden();
+  await clickButton(page, 'Approve');
+  await expect(getText(page, 'My phone was off')).toBeHidden();
 
   await openApp(page, team.employee, `/attendance/${TUESDAY}`);
-  await expect(findText(page, 'Corrected by Asha Verma')).toBeVisible();
+  await expect(getText(page, 'Corrected by Asha Verma')).toBeVisible();
   await expect(page.getByLabel('Out time: 6:30 PM')).toBeVisible();
 });
 
@@ -185,13 +174,13 @@ test('the owner marks staff without a smartphone, then downloads the muster roll
   await team.owner.post('/members', { name: 'Gopal Das', doj: '2026-01-01', attendanceMode: 'manual' });
   await openApp(page, team.owner, '/team');
 
-  await pressButton(page, 'Mark the team');
-  await pressButton(page, 'Set all “Not marked” to present');
-  await pressButton(page, 'Save for 1 person');
+  await clickButton(page, 'Mark the team');
+  await clickButton(page, 'Set all “Not marked” to present');
+  await clickButton(page, 'Save for 1 person');
   await expect(page.getByRole('button', { name: /Gopal Das/ })).toContainText('Present');
 
-  await pressButton(page, 'Muster roll');
+  await clickButton(page, 'Muster roll');
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Download');
+  await clickButton(page, 'Download');
   expect((await download).suggestedFilename()).toBe('muster-roll-2026-06.xlsx');
 });

@@ -1,16 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import type { Member, MemberList } from '@/store/api.generated';
 
 import { createMobile } from './support/apiClient';
+import { clickButton, getButton } from './support/controls';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function chooseFile(page: Page, lines: string[]) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -110,7 +106,7 @@ test('an employee leaves and rejoins', async ({ page, createCompany, setClock })
 
   await clickButton(page, 'Reactivate');
   await page.getByRole('textbox', { name: 'Rejoining date' }).fill('08/06/2026');
-  await clickButton(page, 'Reactivate');
+  await getButton(page, 'Reactivate').last().click();
   await expect(page.getByText(/Since 08\/06\/2026/)).toBeVisible();
 });
 
@@ -119,8 +115,7 @@ test('the export keeps a name that starts with = as text', async ({ page, create
   await owner.addMember({ name: '=1+1' });
   await openApp(page, owner, '/employees');
   await clickButton(page, 'Import or export');
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Download as CSV');
+  const { text } = await downloadFile(page, 'Download as CSV');
 
-  expect(await readFile(await (await download).path(), 'utf8')).toContain("'=1+1");
+  expect(text).toContain("'=1+1");
 });

@@ -1,23 +1,13 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Page } from '@playwright/test';
-
 import type { PayrollRun } from '@/store/api.generated';
 
 import type { ApiClient } from './support/apiClient';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
 async function finaliseJune(owner: ApiClient): Promise<PayrollRun> {
   const run = await owner.post<PayrollRun>('/payroll/runs', { month: '2026-06' });
   return owner.post(`/payroll/runs/${run.id}/finalise`);
-}
-
-async function downloadFile(page: Page, buttonName: string) {
-  const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
-  const download = await pendingDownload;
-  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
 }
 
 test.beforeEach(({ setClock }) => setClock('2026-07-01T08:00:00+05:30'));

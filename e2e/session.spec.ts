@@ -39,7 +39,7 @@ test('a member of two companies chooses one', async ({ page, createCompany }) =>
 test('Create company opens Company setup for a user who already has one', async ({ page, createCompany }) => {
   const owner = await createCompany();
   await page.goto('/');
-  await signInThroughScreens(page, owner.mobile, 'Create company');
+  await signInThroughScreens(page, owner.mobile, { buttonName: 'Create company' });
 
   await expect(page.getByLabel(/company name|business name/i)).toBeVisible();
 });

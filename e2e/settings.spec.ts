@@ -2,13 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { createMobile } from './support/apiClient';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { signInThroughScreens } from './support/signInThroughScreens';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();

@@ -1,6 +1,6 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
-import type { CompanyInput, Member, MemberInput, Session } from '@/store/api.generated';
+import type { CompanyInput, Member, MemberInput, PunchType, Session } from '@/store/api.generated';
 
 import { readLatestCode } from '../../dev/readLatestCode';
 
@@ -70,6 +70,12 @@ export class ApiClient {
       ...overrides,
     } satisfies CompanyInput);
     return this;
+  }
+
+  /** Punches at the office. `deviceAt` should be the server's time. */
+  async punch(type: PunchType, deviceAt: string): Promise<void> {
+    const { latitude: lat, longitude: lng } = OFFICE_COORDINATES;
+    await this.post('/punches', { id: randomUUID(), type, deviceAt, lat, lng });
   }
 
   /** Adds a member to this user's company, and returns a client that is signed in as that member. */

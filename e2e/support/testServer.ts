@@ -5,17 +5,18 @@ import path from 'node:path';
 import { ROOT_DIRECTORY, startDevServer } from '../../scripts/commands';
 
 export const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/e2e');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 
 /** A server with the demo company is frozen at this weekday morning, so that its data is the same in every run. */
 export const DEMO_TIME = '2026-09-17T10:40:00+05:30';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/kaamkaaj';
 
-/** A database on the server of DATABASE_URL. Its name differs between checkouts and between workers. */
-function getDatabaseUrl(workerIndex: number): string {
+/** A database on the server of DATABASE_URL. Its name ends in `suffix` and differs between checkouts. */
+export function getDatabaseUrl(suffix: number | string): string {
   const checkoutHash = createHash('sha256').update(ROOT_DIRECTORY).digest('hex').slice(0, 8);
   const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
-  url.pathname = `${process.env.E2E_DATABASE ?? `kaamkaaj_e2e_${checkoutHash}`}_${workerIndex}`;
+  url.pathname = `${process.env.E2E_DATABASE ?? `kaamkaaj_e2e_${checkoutHash}`}_${suffix}`;
   return url.href;
 }
 
