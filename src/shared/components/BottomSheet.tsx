@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/shared/theme/makeStyles';
@@ -8,6 +8,7 @@ import { radii, spacing } from '@/shared/theme/tokens';
 import { useIsWide } from '@/shared/theme/useIsWide';
 
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './KeyboardAvoidingView';
 import { ModalLayer } from './ModalLayer';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';

@@ -20,7 +20,8 @@ const icons: Record<ToastTone, IconName> = {
 /** Clears the tab bar together with a pinned footer or floating button. */
 const BOTTOM_OFFSET = 148;
 
-export function ToastHost() {
+/** `isCopy` marks a host that repeats the root's toast in another window, unseen by screen readers. */
+export function ToastHost({ isCopy = false }: { isCopy?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
@@ -29,14 +30,14 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (!isCopy) AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(undefined), durationsMs[toast.tone]);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isCopy]);
 
   if (!toast) return null;
   const content = (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View aria-hidden={isCopy} style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="alert" style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
         <Icon name={icons[toast.tone]} size={22} color={toast.tone === 'danger' ? 'onPrimary' : 'onHeader'} />
         <Text color={toast.tone === 'danger' ? 'onPrimary' : 'onHeader'}>{toast.message}</Text>

@@ -5,17 +5,15 @@ export interface Toast {
   tone: ToastTone;
 }
 
-let presentToast: ((toast: Toast) => void) | undefined;
+const presenters = new Set<(toast: Toast) => void>();
 
 /** Shows `message` briefly above every screen and announces it. A new toast replaces the current one. */
 export function showToast(message: string, tone: ToastTone = 'success'): void {
-  presentToast?.({ message, tone });
+  presenters.forEach((present) => present({ message, tone }));
 }
 
-/** Connects `showToast` to the mounted host. Returns the function that disconnects it. */
+/** Connects `showToast` to a mounted host. Returns the function that disconnects it. */
 export function registerToastHost(present: (toast: Toast) => void): () => void {
-  presentToast = present;
-  return () => {
-    presentToast = undefined;
-  };
+  presenters.add(present);
+  return () => void presenters.delete(present);
 }

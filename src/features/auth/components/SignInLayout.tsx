@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/shared/components/Card';
+import { KeyboardAvoidingView } from '@/shared/components/KeyboardAvoidingView';
 import { Logo } from '@/shared/components/Logo';
 import { makeStyles } from '@/shared/theme/makeStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
