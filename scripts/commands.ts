@@ -5,6 +5,9 @@ import { createInterface } from 'node:readline';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
+/** The most gzipped JavaScript that a browser may need for its first screen. */
+export const FIRST_LOAD_BUDGET_KB = 700;
+
 const EXPO_CLI = require.resolve('expo/bin/cli');
 const DEV_SERVER_BINARY = path.join(ROOT_DIRECTORY, 'server/bin/dev');
 

@@ -3,11 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { exportBundles, ROOT_DIRECTORY } from './commands';
+import { exportBundles, FIRST_LOAD_BUDGET_KB, ROOT_DIRECTORY } from './commands';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/production');
 const PLATFORMS = ['android', 'ios', 'web'];
-const FIRST_LOAD_BUDGET_BYTES = 700_000;
 
 /** The chunks that a signed-in user's first page needs beside the scripts in index.html. */
 const FIRST_SCREEN_CHUNK = /^HomeScreen-.*\.js$/;
@@ -43,8 +42,8 @@ function checkWebFirstLoad(): void {
     .filter((name) => html.includes(name) || FIRST_SCREEN_CHUNK.test(name))
     .reduce((sum, name) => sum + gzipSync(readFileSync(path.join(directory, name))).length, 0);
 
-  const summary = `${Math.ceil(byteCount / 1000)} KB of gzipped JavaScript, budget ${FIRST_LOAD_BUDGET_BYTES / 1000} KB`;
-  if (byteCount > FIRST_LOAD_BUDGET_BYTES) throw new Error(`web first load is too large: ${summary}`);
+  const summary = `${Math.ceil(byteCount / 1000)} KB of gzipped JavaScript, budget ${FIRST_LOAD_BUDGET_KB} KB`;
+  if (byteCount > FIRST_LOAD_BUDGET_KB * 1000) throw new Error(`web first load is too large: ${summary}`);
   console.log(`web first load: ${summary}`);
 }
 
