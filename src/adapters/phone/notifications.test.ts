@@ -8,7 +8,12 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 const CHANNEL = { id: 'reminders', name: 'Reminders' } as const;
 const mockedNotifee = jest.mocked(notifee);
 
-const createReminder = (id: string, offsetMs = 60_000) => ({ id, title: id, body: id, timestamp: Date.now() + offsetMs });
+const createReminder = (id: string, offsetMs = 60_000) => ({
+  id,
+  title: id,
+  body: id,
+  timestamp: Date.now() + offsetMs,
+});
 
 function setAuthorization(authorizationStatus: AuthorizationStatus) {
   const settings = { authorizationStatus } as NotificationSettings;
@@ -34,7 +39,9 @@ test.each([
 test('displays in an audible channel that it has created', async () => {
   await createNotifications().display(CHANNEL, { id: 'first', title: 'Title', body: '' });
 
-  expect(notifee.createChannel).toHaveBeenCalledWith(expect.objectContaining({ ...CHANNEL, sound: 'default' }));
+  expect(notifee.createChannel).toHaveBeenCalledWith(
+    expect.objectContaining({ ...CHANNEL, sound: 'default' }),
+  );
   expect(mockedNotifee.displayNotification.mock.calls[0]?.[0]).toMatchObject({
     id: 'first',
     android: { channelId: 'reminders' },

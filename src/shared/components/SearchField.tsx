@@ -16,7 +16,7 @@ interface SearchFieldProps {
   placeholder: string;
 }
 
-/** Pass the value through `useDebouncedValue` before sending it to the server. */
+/** For a list that is filtered on the device. `DebouncedSearchField` is for one that the server searches. */
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
   const { t } = useTranslation('common');
   const { colors } = useTheme();

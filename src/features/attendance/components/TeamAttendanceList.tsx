@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
@@ -7,12 +7,11 @@ import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { DateSwitcher } from '@/shared/components/DateSwitcher';
+import { DebouncedSearchField, type SearchFieldHandle } from '@/shared/components/DebouncedSearchField';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { ListScreen } from '@/shared/components/ListScreen';
-import { SearchField } from '@/shared/components/SearchField';
-import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import { getToday, toMonth } from '@/shared/format/date';
 import { api, type AttendanceDay } from '@/store/api';
 import { usePagedList } from '@/store/usePagedList';
@@ -48,15 +47,15 @@ export function TeamAttendanceList({
   const [chosenDate, setChosenDate] = useState(initialDate);
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
+  const searchField = useRef<SearchFieldHandle>(null);
   const [isExporting, setIsExporting] = useState(false);
   const date = chosenDate ?? getToday();
-  const debouncedSearch = useDebouncedValue(search.trim());
 
   const query = usePagedList(api.endpoints.listTeamAttendance, {
     ...filter,
     date,
     flagged: filter.flagged || undefined,
-    search: debouncedSearch || undefined,
+    search: search || undefined,
   });
   // The last counts stay while another filter loads, so the chips do not move under the finger.
   const [counts, setCounts] = useState(query.currentData?.counts);
@@ -64,13 +63,13 @@ export function TeamAttendanceList({
   const [isSearchable, setIsSearchable] = useState(false);
   if (!isSearchable && counts && counts.total > MAX_UNSEARCHED_COUNT) setIsSearchable(true);
 
-  const isFiltered = Boolean(filter.status ?? filter.officeId) || filter.flagged || debouncedSearch !== '';
+  const isFiltered = Boolean(filter.status ?? filter.officeId) || filter.flagged || search !== '';
   const hasMembers = isFiltered || Boolean(counts?.total);
   const openDay = ({ memberId }: AttendanceDay) => navigation.navigate('AttendanceDay', { date, memberId });
 
   function clearFilters() {
     setFilter({});
-    setSearch('');
+    searchField.current?.clear();
   }
 
   return (
@@ -132,7 +131,7 @@ export function TeamAttendanceList({
         <Columns>
           <DateSwitcher date={date} max={getToday()} onChange={setChosenDate} />
           {isSearchable && (
-            <SearchField value={search} onChangeText={setSearch} placeholder={t('team.search')} />
+            <DebouncedSearchField ref={searchField} onSearch={setSearch} placeholder={t('team.search')} />
           )}
         </Columns>
         {hasMembers && <TeamFilters filter={filter} counts={counts} onChange={setFilter} />}

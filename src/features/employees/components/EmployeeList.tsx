@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/shared/components/ActionSheet';
 import { Avatar } from '@/shared/components/Avatar';
 import { Card } from '@/shared/components/Card';
+import { DebouncedSearchField, type SearchFieldHandle } from '@/shared/components/DebouncedSearchField';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ListRow } from '@/shared/components/ListRow';
 import { ListScreen } from '@/shared/components/ListScreen';
-import { SearchField } from '@/shared/components/SearchField';
 import { Row, Stack } from '@/shared/components/Stack';
 import type { TableColumn } from '@/shared/components/Table';
 import { Text } from '@/shared/components/Text';
-import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import { formatMobile } from '@/shared/format/contact';
 import { formatDate } from '@/shared/format/date';
 import { api, useGetMemberCountsQuery, type Member } from '@/store/api';
@@ -34,10 +33,11 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
   const { t } = useTranslation(['employees', 'common']);
   const navigation = useNavigation();
   const columns = useEmployeeColumns();
-  const [searchText, setSearchText] = useState('');
+  const [search, setSearch] = useState('');
+  const searchField = useRef<SearchFieldHandle>(null);
   const [filter, setFilter] = useState<EmployeeFilter>({});
   const [menuMember, setMenuMember] = useState<Member>();
-  const args = { ...filter, search: useDebouncedValue(searchText.trim()) || undefined };
+  const args = { ...filter, search: search || undefined };
   const query = usePagedList(api.endpoints.listMembers, args);
   const counts = useGetMemberCountsQuery(args);
 
@@ -46,7 +46,7 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
   const openMember = ({ id }: Member) => navigation.navigate('EmployeeDetail', { memberId: id });
 
   function clearFilters() {
-    setSearchText('');
+    searchField.current?.clear();
     setFilter({});
   }
 
@@ -94,7 +94,7 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
       }
       floatingAction={{ label: t('list.add'), onPress: () => navigation.navigate('EmployeeForm') }}
     >
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('list.search')} />
+      <DebouncedSearchField ref={searchField} onSearch={setSearch} placeholder={t('list.search')} />
       {/* `data` keeps the previous counts while another filter loads, so the chips do not move. */}
       {!hasOnlyOwner && <EmployeeFilters filter={filter} counts={counts.data} onChange={setFilter} />}
       {menuMember && (

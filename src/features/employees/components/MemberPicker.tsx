@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
 import { BottomSheet } from '@/shared/components/BottomSheet';
+import { DebouncedSearchField } from '@/shared/components/DebouncedSearchField';
 import { Icon } from '@/shared/components/Icon';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { QueryState } from '@/shared/components/QueryState';
-import { SearchField } from '@/shared/components/SearchField';
 import { SelectButton } from '@/shared/components/SelectButton';
 import { Text } from '@/shared/components/Text';
-import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import { useGetMemberQuery, useListMembersQuery, type Member } from '@/store/api';
 
 import { describeJob } from '../describeJob';
@@ -65,8 +64,7 @@ function MemberSearch({
   excludedId,
 }: Pick<MemberPickerProps, 'value' | 'onChange' | 'excludedId'>) {
   const { t } = useTranslation(['employees', 'common']);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const [search, setSearch] = useState('');
   const query = useListMembersQuery({ search: search || undefined, limit: MAX_ROW_COUNT });
 
   function renderMembers(members: Member[]) {
@@ -90,7 +88,7 @@ function MemberSearch({
 
   return (
     <>
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('memberPicker.search')} />
+      <DebouncedSearchField onSearch={setSearch} placeholder={t('memberPicker.search')} />
       <QueryState query={query}>
         {({ items, nextCursor }) => (
           <>

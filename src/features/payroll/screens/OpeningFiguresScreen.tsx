@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
 import { Card } from '@/shared/components/Card';
+import { DebouncedSearchField } from '@/shared/components/DebouncedSearchField';
 import { ListRow } from '@/shared/components/ListRow';
 import { ListScreen } from '@/shared/components/ListScreen';
 import { Notice } from '@/shared/components/Notice';
-import { SearchField } from '@/shared/components/SearchField';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
-import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import { formatMoney } from '@/shared/format/money';
 import { api, type MemberOpeningFigures } from '@/store/api';
 import { usePagedList } from '@/store/usePagedList';
@@ -22,8 +21,7 @@ import { OpeningFiguresSheet } from '../components/OpeningFiguresSheet';
 export default function OpeningFiguresScreen() {
   const { t } = useTranslation('payroll');
   const canChangePay = useCanManageMember();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const [search, setSearch] = useState('');
   const query = usePagedList(api.endpoints.listOpeningFigures, { search: search || undefined });
   const [selectedEntry, setSelectedEntry] = useState<MemberOpeningFigures>();
 
@@ -66,7 +64,7 @@ export default function OpeningFiguresScreen() {
       empty={<NoSalaries title={t('opening.emptyTitle')} isSearch={search !== ''} />}
     >
       <Notice message={t('opening.intro')} />
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('run.search')} />
+      <DebouncedSearchField onSearch={setSearch} placeholder={t('run.search')} />
       {selectedEntry && (
         <OpeningFiguresSheet entry={selectedEntry} onClose={() => setSelectedEntry(undefined)} />
       )}

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FinalisedRunActions } from '@/features/payslips/components/FinalisedRunActions';
+import { DebouncedSearchField } from '@/shared/components/DebouncedSearchField';
 import { HeaderBlock } from '@/shared/components/HeaderBlock';
 import { ListScreen } from '@/shared/components/ListScreen';
 import { RecordLoader } from '@/shared/components/RecordLoader';
-import { SearchField } from '@/shared/components/SearchField';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { ListSkeleton } from '@/shared/components/Skeleton';
-import { useDebouncedValue } from '@/shared/components/useDebouncedValue';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { api, useGetPayrollRunQuery, type PayrollRun, type Payslip } from '@/store/api';
 import { usePagedList } from '@/store/usePagedList';
@@ -46,8 +45,7 @@ function LoadedRun({ run, refetchRun }: { run: PayrollRun; refetchRun: () => unk
   const isDraft = run.status === 'draft';
   const { slipCount } = run.totals;
   const review = useDraftReview(run.id, isDraft);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const [search, setSearch] = useState('');
   const slips = usePagedList(api.endpoints.listRunPayslips, { id: run.id, search: search || undefined });
   const [selectedSlip, setSelectedSlip] = useState<Payslip>();
 
@@ -81,7 +79,7 @@ function LoadedRun({ run, refetchRun }: { run: PayrollRun; refetchRun: () => unk
         </>
       )}
       {slipCount >= MIN_SEARCHABLE_SLIP_COUNT && (
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('run.search')} />
+        <DebouncedSearchField onSearch={setSearch} placeholder={t('run.search')} />
       )}
       {selectedSlip && <FinalisedSlipSheet slip={selectedSlip} onClose={() => setSelectedSlip(undefined)} />}
     </ListScreen>
