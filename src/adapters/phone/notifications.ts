@@ -16,6 +16,7 @@ import type {
   NotificationChannel,
   NotificationPermission,
   Notifications,
+  ScheduledNotification,
 } from '../notifications';
 
 type TapListener = Parameters<Notifications['subscribeToTaps']>[0];
