@@ -45,7 +45,7 @@ export function buildDevServer(): void {
   });
 }
 
-export interface DevServer {
+interface DevServer {
   url: string;
   process: ChildProcess;
 }

@@ -25,8 +25,3 @@ export function isApiError(error: unknown): error is ApiError {
 export function toApiError(error: unknown): ApiError {
   return isApiError(error) ? error : createApiError('INTERNAL');
 }
-
-/** Reports whether the request got no response. */
-export function isConnectionError(error: unknown): boolean {
-  return isApiError(error) && error.status === null;
-}

@@ -10,7 +10,7 @@ import {
 import type { Problem } from './api.generated';
 import { createApiError, type ApiError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface HttpClientOptions {
   serverUrl: string;

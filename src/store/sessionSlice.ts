@@ -32,7 +32,7 @@ const initialState: SessionState = {
   isCompanySetupPending: false,
 };
 
-export type SessionIdentity = Pick<Session, 'member' | 'memberships'>;
+type SessionIdentity = Pick<Session, 'member' | 'memberships'>;
 
 function toCurrentMember({ member, memberships }: SessionIdentity): CurrentMember | null {
   const membership = memberships.find(({ memberId }) => memberId === member?.id);

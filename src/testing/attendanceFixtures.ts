@@ -93,7 +93,7 @@ export function createDay(
   };
 }
 
-export function createAttendanceCounts(days: AttendanceDay[]): AttendanceCounts {
+function createAttendanceCounts(days: AttendanceDay[]): AttendanceCounts {
   const countCategory = (category: AttendanceCategory) =>
     days.filter((day) => day.category === category).length;
   return {

@@ -46,7 +46,7 @@ export function createFakeDevice() {
   return { connection: createSignal(), foreground: createSignal() };
 }
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
+type FakeDevice = ReturnType<typeof createFakeDevice>;
 
 /** Every device call is a Jest mock that succeeds. */
 export function createFakeAdapters({ connection, foreground }: FakeDevice = createFakeDevice()): Adapters {

@@ -6,7 +6,7 @@ import { DeletionApprovalCard } from '@/features/privacy/components/DeletionAppr
 
 import type { PendingRequests, RequestKind } from './hooks/usePendingRequests';
 
-export interface InboxEntry {
+interface InboxEntry {
   kind: RequestKind;
   id: string;
   createdAt: string;

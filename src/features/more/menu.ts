@@ -4,7 +4,7 @@ import { ALL_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@/shared/navigation/route
 import type { Tone } from '@/shared/theme/themes';
 import type { AppRole } from '@/store/api';
 
-export interface MenuItem {
+interface MenuItem {
   /** Also the key of the row's text. */
   route: keyof typeof texts.rows;
   icon: IconName;

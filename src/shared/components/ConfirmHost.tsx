@@ -30,7 +30,7 @@ export function ConfirmHost() {
   if (!request) return null;
   const tone = request.destructive ? 'danger' : 'primary';
 
-  const answer = (isConfirmed: boolean) => {
+  const resolveRequest = (isConfirmed: boolean) => {
     request.resolve(isConfirmed);
     setRequest(undefined);
   };
@@ -50,12 +50,12 @@ export function ConfirmHost() {
           <Text color="textSecondary">{request.message}</Text>
         </Stack>
         <Stack gap="sm">
-          <Button label={request.confirmLabel} tone={tone} onPress={() => answer(true)} />
+          <Button label={request.confirmLabel} tone={tone} onPress={() => resolveRequest(true)} />
           <Button
             label={request.cancelLabel ?? t('actions.cancel')}
             variant="tonal"
             tone="neutral"
-            onPress={() => answer(false)}
+            onPress={() => resolveRequest(false)}
           />
         </Stack>
       </ScrollView>
@@ -65,7 +65,7 @@ export function ConfirmHost() {
   // iOS cannot present a Modal from the root while a modal sheet is open, so the dialog gets its own window.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
-    <ModalLayer aria-label={request.title} onRequestClose={() => answer(false)}>
+    <ModalLayer aria-label={request.title} onRequestClose={() => resolveRequest(false)}>
       {dialog}
     </ModalLayer>
   );

@@ -55,17 +55,6 @@ export function Donut({ label, segments, total = 0, size = 132, children }: Donu
   );
 }
 
-interface RingProps extends Omit<DonutProps, 'segments' | 'total'> {
-  value: number;
-  total: number;
-  tone?: Tone;
-}
-
-/** One value as a share of `total`. */
-export function Ring({ value, tone = 'primary', size = 84, ...props }: RingProps) {
-  return <Donut segments={[{ value, tone }]} size={size} {...props} />;
-}
-
 const styles = StyleSheet.create({
   startAtTop: { transform: [{ rotate: '-90deg' }] },
   centre: { alignItems: 'center', justifyContent: 'center' },

@@ -19,7 +19,7 @@ export interface ListQueryResult<Item> extends QueryResult<{ items: readonly Ite
   isLoadingMore?: boolean;
 }
 
-export interface ListScreenProps<Item> extends ScreenFrameProps {
+interface ListScreenProps<Item> extends ScreenFrameProps {
   query: ListQueryResult<Item>;
   /** Replaces the query's items, for a list that is filtered or sorted on the device. */
   items?: readonly Item[];

@@ -4,7 +4,7 @@ import type { ColorName } from '@/shared/theme/themes';
 import { typography, type TextVariant } from '@/shared/theme/typography';
 import { useTheme } from '@/shared/theme/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

@@ -1,4 +1,4 @@
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   /** Names what will happen. */
   message: string;

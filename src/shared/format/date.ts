@@ -4,7 +4,7 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 
 // A `date` is "YYYY-MM-DD", a `month` is "YYYY-MM", and an `instant` is RFC 3339 text or epoch milliseconds.
-export type Instant = string | number;
+type Instant = string | number;
 
 const IST_OFFSET_MINUTES = 330;
 const DATE_FORMAT = 'YYYY-MM-DD';

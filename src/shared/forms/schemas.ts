@@ -83,13 +83,9 @@ export const optionalMobile = z
   .refine((text) => text === '' || parseMobile(text) !== null, describeRule('mobile'))
   .overwrite((text) => parseMobile(text) ?? text);
 
-export const requiredMobile = optionalMobile.min(1);
-
 export const optionalEmail = optionalText(254)
   .toLowerCase()
   .refine((text) => text === '' || parseEmail(text) !== null, describeRule('email'));
-
-export const requiredEmail = optionalEmail.min(1);
 
 export const PAN_PATTERN = /^[A-Z]{5}\d{4}[A-Z]$/;
 

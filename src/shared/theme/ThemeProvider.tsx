@@ -2,11 +2,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
+import type { Appearance } from '@/store/settingsSlice';
+
 import { createPaperTheme } from './paperTheme';
 import { darkTheme, lightTheme } from './themes';
 import { ThemeContext } from './useTheme';
-
-export type Appearance = 'system' | 'light' | 'dark';
 
 interface ThemeProviderProps {
   appearance: Appearance;

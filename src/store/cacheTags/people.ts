@@ -13,6 +13,5 @@ export const peopleCacheTags: CacheTags = {
   updateMemberPreferences: ['Birthdays'],
   deactivateMember: ['Attendance', 'Leave', 'Birthdays'],
   reactivateMember: ['Attendance', 'Leave', 'Birthdays'],
-  createSalaryStructure: ['Attendance'],
   deleteSalaryStructure: ['Attendance'],
 };

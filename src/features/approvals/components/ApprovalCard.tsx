@@ -20,7 +20,7 @@ import { useIsWide } from '@/shared/theme/useIsWide';
 
 import { SwipeToApprove } from './SwipeToApprove';
 
-export interface Decision {
+interface Decision {
   status: 'approved' | 'rejected';
   comment?: string;
 }

@@ -6,19 +6,17 @@ import {
   useListLeaveApprovalsQuery,
   useListPendingCorrectionRequestsQuery,
 } from '@/store/api';
+import { ALL_RECORDS } from '@/store/pageLimits';
 import { useIsOwner } from '@/store/useSession';
-
-/** The oldest requests of each kind. Any beyond the limit arrive as these are decided. */
-const PAGE = { limit: 500 };
 
 const EMPTY_RESULT = { currentData: { items: [] }, isFetching: false, refetch: () => undefined };
 
-/** Loads every kind of request that the current manager can decide. */
+/** Loads the oldest requests of every kind that the current manager can decide. More arrive as these are decided. */
 export function usePendingRequests() {
-  const leave = useListLeaveApprovalsQuery(PAGE);
-  const correction = useListPendingCorrectionRequestsQuery(PAGE);
+  const leave = useListLeaveApprovalsQuery(ALL_RECORDS);
+  const correction = useListPendingCorrectionRequestsQuery(ALL_RECORDS);
   const isOwner = useIsOwner();
-  const deletion = useListDeletionRequestsQuery(isOwner ? { ...PAGE, status: 'pending' } : skipToken);
+  const deletion = useListDeletionRequestsQuery(isOwner ? { ...ALL_RECORDS, status: 'pending' } : skipToken);
   return combineQueries({ leave, correction, deletion: isOwner ? deletion : EMPTY_RESULT });
 }
 

@@ -17,7 +17,7 @@ import type { PunchStatus, WorkDay } from '@/store/api';
 import type { RecentPunch } from '@/store/punchCardSlice';
 import { useIsReadOnly } from '@/store/useIsReadOnly';
 
-import { usePlaceText } from '../hooks/usePlaceText';
+import { useLocationText } from '../hooks/useLocationText';
 import { usePunchAction } from '../hooks/usePunchAction';
 import { usePunchDay } from '../hooks/usePunchDay';
 import { useQueuedPunchCount } from '../hooks/useQueuedPunchCount';
@@ -136,7 +136,7 @@ function WorkedHours({ day: { workDay, workedMin } }: { day: PunchDay }) {
 function LastPunch({ punch, date }: { punch: RecentPunch; date: string }) {
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
-  const place = usePlaceText()(punch);
+  const locationText = useLocationText()(punch);
   const openLog = () => navigation.navigate('AttendanceDay', { date });
 
   if (punch.flagged) {
@@ -145,18 +145,18 @@ function LastPunch({ punch, date }: { punch: RecentPunch; date: string }) {
       <Notice
         tone="warning"
         icon="flag-outline"
-        title={place}
+        title={locationText}
         message={t('punch.savedFlagged', { reasons })}
         action={{ label: t('punch.openLog'), onPress: openLog }}
       />
     );
   }
   return (
-    <Touchable aria-label={`${place}. ${t('punch.openLog')}`} onPress={openLog}>
+    <Touchable aria-label={`${locationText}. ${t('punch.openLog')}`} onPress={openLog}>
       <Row gap="sm" style={{ minHeight: sizes.touchTarget }}>
         <Icon name="location-outline" size={18} color="success" />
         <Stack fill>
-          <Text variant="small">{place}</Text>
+          <Text variant="small">{locationText}</Text>
         </Stack>
         <Text variant="smallStrong" color="primary">
           {t('punch.openLog')}

@@ -11,7 +11,7 @@ import { makeStyles } from '@/shared/theme/makeStyles';
 import { spacing } from '@/shared/theme/tokens';
 import type { Punch } from '@/store/api';
 
-import { usePlaceText } from '../hooks/usePlaceText';
+import { useLocationText } from '../hooks/useLocationText';
 
 const TYPE_APPEARANCE = {
   in: { icon: 'log-in-outline', tone: 'success' },
@@ -22,7 +22,7 @@ const TYPE_APPEARANCE = {
 export function PunchTimeline({ date, punches }: { date: string; punches: Punch[] }) {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
-  const getPlaceText = usePlaceText();
+  const getLocationText = useLocationText();
 
   return (
     <Card>
@@ -45,7 +45,7 @@ export function PunchTimeline({ date, punches }: { date: string; punches: Punch[
                   </Text>
                 </Row>
                 <Text variant="small" color="textSecondary">
-                  {getPlaceText(punch)}
+                  {getLocationText(punch)}
                 </Text>
                 {punch.flagReasons.length > 0 && (
                   <Row gap="xs" wrap style={styles.flags}>

@@ -4,7 +4,7 @@ import { toApiError } from '@/store/apiError';
 
 import type { MemberValues } from './schema';
 
-export interface SalaryProposal {
+interface SalaryProposal {
   split: SalarySplit;
   preview: SalaryPreview;
 }

@@ -17,7 +17,7 @@ export interface ProfileRow {
   isSensitive?: boolean;
 }
 
-export interface ProfileSection {
+interface ProfileSection {
   /** The step of the form that edits these rows. */
   step: FormStep;
   title: string;

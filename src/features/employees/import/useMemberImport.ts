@@ -35,7 +35,7 @@ export interface Preview {
   manualWithoutMobile?: true;
 }
 
-export type ImportState =
+type ImportState =
   | { step: 'file' }
   | ({ step: 'columns' | 'review' } & Preview)
   | { step: 'result'; report: MemberImport; hasSentInvites: boolean };
@@ -79,7 +79,9 @@ export function useMemberImport() {
   }
 
   async function chooseFile() {
-    const file = await files.pickFile(MIME_TYPES);
+    const file = await files
+      .pickFile(MIME_TYPES)
+      .catch((error: unknown) => setErrorText(getErrorText(error)));
     if (!file) return;
     if ((file.sizeBytes ?? 0) > MAX_FILE_BYTES) return setErrorText(t('import.tooLarge'));
 

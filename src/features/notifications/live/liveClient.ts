@@ -20,7 +20,7 @@ interface LiveClientOptions {
   onMessage(message: LiveMessage): void;
 }
 
-export interface LiveClient {
+interface LiveClient {
   /** Skips the rest of the backoff delay, if the client is disconnected. */
   retryNow(): void;
   stop(): void;

@@ -33,11 +33,11 @@ export function AdvanceMenu({ advance, onChangeInstalment, onClose }: AdvanceMen
   const isSkipped = skippedMonths.includes(nextMonth);
   const isOpen = advance.balance > 0;
 
-  const update = (advanceUpdate: AdvanceUpdate) =>
+  const saveChange = (advanceUpdate: AdvanceUpdate) =>
     reportWrite(updateAdvance({ id, advanceUpdate }), t('advances.updated'));
 
   function toggleSkip() {
-    return update({
+    return saveChange({
       skippedMonths: isSkipped
         ? skippedMonths.filter((month) => month !== nextMonth)
         : [...skippedMonths, nextMonth],
@@ -47,7 +47,7 @@ export function AdvanceMenu({ advance, onChangeInstalment, onClose }: AdvanceMen
   async function closeAdvance() {
     const message = t('advances.closeMessage', { name, amount: formatMoney(advance.balance) });
     if (await confirmAction({ title: t('advances.closeTitle'), message, confirmLabel: t('advances.close') }))
-      await update({ closed: true });
+      await saveChange({ closed: true });
   }
 
   async function removeAdvance() {
@@ -85,7 +85,7 @@ export function AdvanceMenu({ advance, onChangeInstalment, onClose }: AdvanceMen
       isOffered: advance.closedOn !== null,
       icon: 'arrow-undo-outline',
       title: t('advances.reopen'),
-      onPress: () => update({ closed: false }),
+      onPress: () => saveChange({ closed: false }),
     },
     {
       isOffered: advance.recovered === 0,

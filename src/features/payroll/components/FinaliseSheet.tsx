@@ -45,7 +45,7 @@ export function FinaliseSheet({ run, review, onClose }: FinaliseSheetProps) {
     ([dayCount, names]) => `${formatDays(dayCount)}: ${names.join(', ')}`,
   );
 
-  async function finalise() {
+  async function finaliseDraft() {
     await reportWrite(finaliseRun({ id: run.id, reviewedNet: run.totals.net }), t('finalise.done'));
     onClose();
   }
@@ -62,7 +62,7 @@ export function FinaliseSheet({ run, review, onClose }: FinaliseSheetProps) {
       visible
       title={t('finalise.title', { month })}
       onClose={onClose}
-      footer={<Button label={t('finalise.confirm')} loading={isLoading} onPress={finalise} />}
+      footer={<Button label={t('finalise.confirm')} loading={isLoading} onPress={finaliseDraft} />}
     >
       <Stack gap="none" accessible>
         <Text variant="display">{formatMoney(run.totals.net)}</Text>

@@ -6,8 +6,7 @@ import { Notice } from '@/shared/components/Notice';
 import { Pill } from '@/shared/components/Pill';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/toast';
-import { useErrorToast } from '@/shared/components/useErrorToast';
+import { useReportedWrite } from '@/shared/components/useReportedWrite';
 import { formatDate, toDate } from '@/shared/format/date';
 import { useCancelDeletionRequestMutation, type DeletionRequest } from '@/store/api';
 
@@ -16,15 +15,11 @@ const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', can
 /** The member's own request, with its status. */
 export function DeletionRequestCard({ request }: { request: DeletionRequest }) {
   const { t } = useTranslation('privacy');
-  const showError = useErrorToast();
+  const reportWrite = useReportedWrite();
   const [cancelRequest, { isLoading }] = useCancelDeletionRequestMutation();
   const { id, status, reason, comment } = request;
 
-  function withdrawRequest() {
-    return cancelRequest({ id })
-      .unwrap()
-      .then(() => showToast(t('request.withdrawn')), showError);
-  }
+  const withdrawRequest = () => reportWrite(cancelRequest({ id }), t('request.withdrawn'));
 
   return (
     <Card variant="lead" gap="md">

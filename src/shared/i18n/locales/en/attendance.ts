@@ -33,7 +33,7 @@ export default {
     invalidDeviceTime: 'The phone’s clock was wrong, so a punch has the time at which it arrived.',
     noPunchOut: 'There was no punch-out, so hours are counted up to the end of the shift.',
   },
-  place: {
+  punchLocation: {
     inside: 'At {{office}}',
     insideWithDistance: 'At {{office}} · {{distance}}',
     outside: 'Away from {{office}}',

@@ -18,7 +18,6 @@ export default {
     search: 'Search',
     seeAll: 'See all',
     share: 'Share',
-    skip: 'Skip',
   },
   all: 'All',
   languages: { en: 'English', hi: 'हिन्दी' },

@@ -6,7 +6,6 @@ export default {
   applyForLeave: 'Apply for leave',
   recordLeave: 'Record leave',
   balance: {
-    heading: 'Balance',
     period: 'Leave year {{year}}',
     left: 'left',
     taken: 'taken',

@@ -33,7 +33,7 @@ export default {
     invalidDeviceTime: 'फ़ोन की घड़ी गलत थी, इसलिए पंच के पहुँचने का समय लिया गया।',
     noPunchOut: 'पंच आउट नहीं हुआ, इसलिए घंटे शिफ़्ट खत्म होने तक गिने गए।',
   },
-  place: {
+  punchLocation: {
     inside: '{{office}} पर',
     insideWithDistance: '{{office}} पर · {{distance}}',
     outside: '{{office}} से दूर',

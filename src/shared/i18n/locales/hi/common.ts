@@ -18,7 +18,6 @@ export default {
     search: 'खोजें',
     seeAll: 'सभी देखें',
     share: 'शेयर करें',
-    skip: 'छोड़ें',
   },
   all: 'सभी',
   languages: { en: 'English', hi: 'हिन्दी' },

@@ -6,7 +6,6 @@ export default {
   applyForLeave: 'छुट्टी की अर्ज़ी दें',
   recordLeave: 'छुट्टी दर्ज करें',
   balance: {
-    heading: 'बची छुट्टियाँ',
     period: 'छुट्टी का साल {{year}}',
     left: 'बाकी',
     taken: 'ली गईं',
