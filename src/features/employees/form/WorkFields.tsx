@@ -24,6 +24,8 @@ export function WorkFields({ member, setup }: { member: Member | undefined; setu
   const { control } = useFormContext<MemberValues>();
   const { canChangePay, canChangeRole } = useMemberPermissions(member);
   const [shiftId, attendanceMode] = useWatch({ control, name: ['shiftId', 'attendanceMode'] });
+  // The shift and office decide attendance, and so pay.
+  const ownerOnlyProps = !canChangePay && { disabled: true, hint: t('form.ownerOnly') };
 
   return (
     <>
@@ -42,6 +44,7 @@ export function WorkFields({ member, setup }: { member: Member | undefined; setu
         <SelectField
           control={control}
           name="shiftId"
+          {...ownerOnlyProps}
           label={t('fields.shiftId')}
           options={setup.shifts.items.map(({ id, name, start, end }) => ({
             value: id,
@@ -49,7 +52,7 @@ export function WorkFields({ member, setup }: { member: Member | undefined; setu
             description: formatTimeRange(start, end),
           }))}
         />
-        {member && shiftId !== member.shiftId && (
+        {member && canChangePay && shiftId !== member.shiftId && (
           <DateField
             control={control}
             name="shiftEffectiveFrom"
@@ -60,6 +63,7 @@ export function WorkFields({ member, setup }: { member: Member | undefined; setu
         <SelectField
           control={control}
           name="officeId"
+          {...ownerOnlyProps}
           label={t('fields.officeId')}
           options={setup.offices.items.map(({ id, name }) => ({ value: id, label: name }))}
         />

@@ -187,6 +187,17 @@ describe('editing an employee', () => {
     expect(screen.queryByLabelText(/^Monthly salary/)).toBeNull();
   });
 
+  test('HR cannot change their own shift or office', async () => {
+    renderScreen(EmployeeFormScreen, {
+      role: 'hr',
+      params: { memberId: MEMBER_ID, step: 'work' },
+      stubs: { ...baseStubs, 'GET /members/:id': createEmployee({ id: MEMBER_ID, appRole: 'hr' }) },
+    });
+
+    expect(await screen.findByRole('button', { name: /^Shift/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Office/ })).toBeDisabled();
+  });
+
   describe('after another edit', () => {
     async function submitConflictingEdit() {
       const form = renderForm('basics');

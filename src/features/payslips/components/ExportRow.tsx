@@ -13,12 +13,15 @@ import { useFileDelivery, type Delivery } from '@/shared/components/useFileDeliv
 import { formatMoney } from '@/shared/format/money';
 import { spacing } from '@/shared/theme/tokens';
 import type { PayrollExport } from '@/store/api';
+import { useAppSelector } from '@/store/hooks';
+import { selectLanguage } from '@/store/settingsSlice';
 import { useFileTransfer } from '@/store/useFileTransfer';
 
 import { isFixable, OmissionsSheet } from './OmissionsSheet';
 
 export function ExportRow({ runId, file }: { runId: string; file: PayrollExport }) {
-  const { t, i18n } = useTranslation('payslips');
+  const { t } = useTranslation('payslips');
+  const language = useAppSelector(selectLanguage);
   const { downloadFile, progress } = useFileTransfer();
   const { deliverFile, activeDelivery } = useFileDelivery();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -39,9 +42,7 @@ export function ExportRow({ runId, file }: { runId: string; file: PayrollExport 
   async function deliverExport(delivery: Delivery) {
     if (!(await confirmRepeatPayment())) return;
     const url = `/payroll/runs/${encodeURIComponent(runId)}/exports/${file.exportType}`;
-    await deliverFile(delivery, () =>
-      downloadFile(url, { language: i18n.language }, file.estimatedByteCount),
-    );
+    await deliverFile(delivery, () => downloadFile(url, { language }, file.estimatedByteCount));
   }
 
   return (

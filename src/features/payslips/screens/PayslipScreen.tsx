@@ -9,7 +9,9 @@ import { CardSkeleton } from '@/shared/components/Skeleton';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { useGetPayslipDocumentQuery, type Language, type PayslipDocument } from '@/store/api';
+import { useGetPayslipDocumentQuery, type PayslipDocument } from '@/store/api';
+import { useAppSelector } from '@/store/hooks';
+import { selectLanguage } from '@/store/settingsSlice';
 
 import { NetPayCard } from '../components/NetPayCard';
 import { SlipActions } from '../components/SlipActions';
@@ -18,9 +20,9 @@ import { SlipSectionCard } from '../components/SlipSectionCard';
 
 export default function PayslipScreen({ route }: ScreenProps<'Payslip'>) {
   const { payslipId } = route.params;
-  const { t, i18n } = useTranslation('payslips');
+  const { t } = useTranslation('payslips');
   // The slip has a language of its own: someone who reads Hindi may need an English slip for a bank.
-  const [language, setLanguage] = useState<Language>(i18n.language === 'hi' ? 'hi' : 'en');
+  const [language, setLanguage] = useState(useAppSelector(selectLanguage));
   const otherLanguage = language === 'hi' ? 'en' : 'hi';
   const query = useGetPayslipDocumentQuery({ id: payslipId, language });
 
