@@ -70,6 +70,7 @@ func run(ctx context.Context) error {
 		return err
 	}
 	dependencies := environment.NewDependencies(db, redisClient, logger)
+	dependencies.Billing.Verifier = fake.ReusableReceipts{Verifier: dependencies.Billing.Verifier}
 	if *webDirectory != "" {
 		dependencies.WebApp = os.DirFS(*webDirectory)
 	}

@@ -1,6 +1,8 @@
 package fake
 
 import (
+	"github.com/google/uuid"
+
 	"kaamkaaj/api"
 	"kaamkaaj/internal/billing"
 	"kaamkaaj/internal/civil"
@@ -20,4 +22,12 @@ func (v receiptVerifier) VerifyReceipt(receipt string) (billing.Purchase, error)
 		Source: api.PlanSourceGooglePlay, PlanID: planID, SubscriptionID: receipt, TransactionID: receipt,
 		PrepaidAt: &now, EndsAt: now.AddDate(0, 0, planDayCount),
 	}, nil
+}
+
+// ReusableReceipts makes every receipt a new purchase, so that one text serves any number of companies.
+type ReusableReceipts struct{ Verifier billing.ReceiptVerifier }
+
+// VerifyReceipt implements billing.ReceiptVerifier.
+func (r ReusableReceipts) VerifyReceipt(receipt string) (billing.Purchase, error) {
+	return r.Verifier.VerifyReceipt(receipt + uuid.NewString())
 }
