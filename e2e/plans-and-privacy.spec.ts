@@ -13,7 +13,7 @@ test('a purchase lifts the read-only notice without a reload', async ({ page, cr
   const owner = await createCompany();
   await setClock('2026-07-01T10:00:00+05:30');
   await openApp(page, owner);
-  await pressButton(page, 'Read-only: the company has no plan');
+  await pressButton(page, 'Read-only: no plan');
   await expect(page.getByText(owner.member.companyId)).toBeVisible();
 
   await owner.post('/billing/receipt', { planId: 'annual', receipt: owner.member.companyId });

@@ -20,8 +20,8 @@ var erasureNotices = map[api.Language]messaging.Message{
 		Text:    "%s has deleted your personal data from Kaamkaaj, as you asked. You can no longer sign in to this company.",
 	},
 	api.LanguageHi: {
-		Subject: "आपका निजी डेटा हटा दिया गया",
-		Text:    "आपकी अर्ज़ी पर %s ने कामकाज से आपका निजी डेटा हटा दिया है। अब आप इस कंपनी में साइन इन नहीं कर सकेंगे।",
+		Subject: "आपका निजी डेटा मिटा दिया गया",
+		Text:    "आपकी अर्ज़ी पर %s ने कामकाज से आपका निजी डेटा मिटा दिया है। अब आप इस कंपनी में साइन इन नहीं कर सकेंगे।",
 	},
 }
 

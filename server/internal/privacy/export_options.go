@@ -69,7 +69,7 @@ var optionLabels = map[string]struct{ english, hindi string }{
 	"late":              {"Late", "लेट"},
 	"halfDay":           {"Half day", "आधा दिन"},
 	"absent":            {"Absent", "गैरहाज़िर"},
-	"weekOff":           {"Weekly off", "हफ़्ते की छुट्टी"},
+	"weekOff":           {"Week-off", "हफ़्ते की छुट्टी"},
 	"holiday":           {"Holiday", "त्योहार की छुट्टी"},
 	"yearly":            {"Yearly", "हर साल"},
 	"monthly":           {"Monthly", "हर महीने"},

@@ -84,7 +84,7 @@ func TestExportContent(t *testing.T) {
 	})
 	t.Run("writes times in IST and options in words", func(t *testing.T) {
 		assert.Subset(t, sheets["punches.csv"][0], record{"Employee": "Meena Iyer", "Type": "In", "Time": "09/06/2026 09:30:00"})
-		assert.Subset(t, sheets["Shift hours"][0], record{"Start": "09:30", "Weekly offs": "Sunday"})
+		assert.Subset(t, sheets["Shift hours"][0], record{"Start": "09:30", "Week-offs": "Sunday"})
 	})
 	t.Run("gives anonymous feedback no sender, id or time", func(t *testing.T) {
 		expected := record{"Date": "10/06/2026", "Rating": "2", "Text": "=1+1 fans are broken", "Reviewed": "No"}

@@ -46,7 +46,7 @@ var shiftHoursSheet = exportSheet{
 		selectTimeOfDay("Start", "start_minute"),
 		selectTimeOfDay("End", "end_minute"),
 		selectValue("Grace (minutes)", "grace_min"),
-		selectOptionList("Weekly offs", "week_offs"),
+		selectOptionList("Week-offs", "week_offs"),
 	},
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
+import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { formatDateTime } from '@/shared/format/date';
 import type { AuditEntry } from '@/store/api';
@@ -43,11 +43,11 @@ export function EntrySheet({ entry, onFilterByMember, onClose }: EntrySheetProps
         {t('audit.byline', { name: entry.actorName ?? t('audit.system'), time: formatDateTime(entry.at) })}
       </Text>
       {entry.changes.length > 0 && (
-        <Card gap="sm">
+        <Stack gap="sm">
           {sortChanges(entry.changes).map((change) => (
             <ChangeRow key={change.field} change={change} />
           ))}
-        </Card>
+        </Stack>
       )}
     </BottomSheet>
   );

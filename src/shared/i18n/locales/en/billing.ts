@@ -12,7 +12,7 @@ export default {
     endsToday: { trial: 'Free trial ends today', active: 'Plan ends today' },
     ownerHint: 'Get a plan by {{date}}',
     hrHint: 'The owner needs to get a plan by {{date}}',
-    readOnly: 'Read-only: the company has no plan',
+    readOnly: 'Read-only: no plan',
     readOnlyHints: {
       owner: 'Get a plan to start punches, leave and payroll again. Your data is safe.',
       hr: 'You can view and download. Changes work again once the owner gets a plan.',

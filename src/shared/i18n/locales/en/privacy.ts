@@ -81,7 +81,7 @@ export default {
       leave: 'Leave',
       payroll: 'Payroll',
       company: 'Company',
-      data: 'Downloads and privacy',
+      data: 'Data',
     },
     filters: {
       title: 'Filter by person or date',

@@ -77,7 +77,7 @@ export default {
       leave: 'छुट्टी',
       payroll: 'वेतन',
       company: 'कंपनी',
-      data: 'डाउनलोड और निजता',
+      data: 'डेटा',
     },
     filters: {
       title: 'व्यक्ति या तारीख से छाँटें',
