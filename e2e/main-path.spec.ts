@@ -29,6 +29,7 @@ test('from the first sign-in to a salary slip', async ({ page, setClock }) => {
       payrollDay: 1,
     });
     await expect(getText(page, '0 employees')).toBeVisible();
+    await expect(getText(page, 'Free trial ends in 14 days')).toBeVisible();
   });
 
   await test.step('the owner adds an employee', async () => {
