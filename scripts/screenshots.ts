@@ -14,9 +14,10 @@ import {
   type Sample,
 } from '../e2e/routes/openSample';
 import { createEmptyCompany, signInToDemoCompany, type SampleCompany } from '../e2e/routes/sampleCompany';
+import { WORKED_DATE } from '../e2e/routes/samples';
 import { findChromium } from '../e2e/support/findChromium';
 import buildProduct from '../e2e/support/globalSetup';
-import { DEMO_TIME, startTestServer } from '../e2e/support/testServer';
+import { startTestServer } from '../e2e/support/testServer';
 import { loadEnvFile, ROOT_DIRECTORY } from './commands';
 import { parseScreenshotOptions, type ScreenState } from './screenshotOptions';
 
@@ -88,15 +89,15 @@ const captureLoadingAndError: Capture = async (page, sample, company, language) 
 };
 
 async function captureSamples(browser: Browser, serverUrl: string, samples: Sample[]): Promise<void> {
-  const emptyCompany = await createEmptyCompany(serverUrl, DEMO_TIME.slice(0, 'YYYY-MM-DD'.length));
+  const emptyCompany = await createEmptyCompany(serverUrl, WORKED_DATE);
 
   for (const sample of samples) {
     // Signing in for each sample keeps the access tokens from expiring in a long run.
     const demoCompany = await signInToDemoCompany(serverUrl);
     const pageLoads: [ScreenState[], Capture, SampleCompany][] = [
       [['filled', 'offline'], captureFilledAndOffline, demoCompany],
-      [['loading', 'error'], captureLoadingAndError, demoCompany],
     ];
+    if (!sample.interact) pageLoads.push([['loading', 'error'], captureLoadingAndError, demoCompany]);
     if (!sample.loadParams) pageLoads.push([['empty'], captureEmpty, emptyCompany]);
 
     for (const [states, capture, company] of pageLoads) {

@@ -2,7 +2,7 @@ import type { AppRole, PayrollRun } from '@/store/api.generated';
 
 import { ApiClient, createMobile } from '../support/apiClient';
 
-/** A client for each role of one company. */
+/** A client for each role. */
 export type SampleCompany = Record<AppRole, ApiClient>;
 
 export async function signInToDemoCompany(serverUrl: string): Promise<SampleCompany> {
@@ -14,13 +14,14 @@ export async function signInToDemoCompany(serverUrl: string): Promise<SampleComp
   };
 }
 
-/** Creates a company whose members joined on `joiningDate` and have no history. */
+/** Creates users with no history. The owner has no staff, so the others join a second company on `joiningDate`. */
 export async function createEmptyCompany(serverUrl: string, joiningDate: string): Promise<SampleCompany> {
-  const owner = await (await new ApiClient(serverUrl, createMobile()).signIn()).createCompany();
+  const createOwner = async () => (await new ApiClient(serverUrl, createMobile()).signIn()).createCompany();
+  const employer = await createOwner();
   return {
-    owner,
-    hr: await owner.addMember({ name: 'Meera Nair', appRole: 'hr', doj: joiningDate }),
-    employee: await owner.addMember({ doj: joiningDate }),
+    owner: await createOwner(),
+    hr: await employer.addMember({ name: 'Meera Nair', appRole: 'hr', doj: joiningDate }),
+    employee: await employer.addMember({ doj: joiningDate }),
   };
 }
 

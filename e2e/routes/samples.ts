@@ -15,12 +15,12 @@ export interface RouteSample {
   params?: Record<string, string>;
   /** Looks up params in the demo company. A sample that needs its records has no empty state. */
   loadParams?: (company: SampleCompany) => Promise<Record<string, string>>;
-  /** Runs once the screen has loaded, to reach what a URL cannot. `texts` are in the page's language. */
+  /** Reaches what a URL cannot, so the sample has no loading or error state. `texts` are in the page's language. */
   interact?: (page: Page, texts: typeof english) => Promise<void>;
 }
 
 // These periods precede DEMO_TIME.
-const WORKED_DATE = '2026-09-16';
+export const WORKED_DATE = '2026-09-16';
 const FINALISED_MONTH = '2026-07';
 const DRAFT_MONTH = '2026-08';
 
@@ -29,6 +29,11 @@ const asHr: RouteSample = { role: 'hr' };
 const asEmployee: RouteSample = { role: 'employee' };
 
 const loadMemberId = async ({ employee }: SampleCompany) => ({ memberId: employee.member.id });
+
+const createRunSample = (month: string): RouteSample => ({
+  ...asOwner,
+  loadParams: async ({ owner }) => ({ runId: await ensureRunId(owner, month) }),
+});
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
 
@@ -74,6 +79,14 @@ export const ROUTE_SAMPLES: Record<RouteName, RouteSample[]> = {
   })),
   EmployeeForm: [
     { ...asOwner, variant: 'new' },
+    {
+      ...asOwner,
+      variant: 'invalid',
+      async interact(page, { common }) {
+        await pressButton(page, common.actions.save);
+        await page.getByText(common.validation.required).first().waitFor();
+      },
+    },
     ...['work', 'salary', 'bank'].map((step) => ({
       ...asOwner,
       variant: step,
@@ -111,11 +124,11 @@ export const ROUTE_SAMPLES: Record<RouteName, RouteSample[]> = {
   Approvals: [asOwner],
 
   PayrollRuns: [asOwner],
-  PayrollRun: Object.entries({ draft: DRAFT_MONTH, finalised: FINALISED_MONTH }).map(([variant, month]) => ({
-    ...asOwner,
-    variant,
-    loadParams: async ({ owner }) => ({ runId: await ensureRunId(owner, month) }),
-  })),
+  PayrollRun: [
+    { ...createRunSample(DRAFT_MONTH), variant: 'draft' },
+    { ...createRunSample(DRAFT_MONTH), variant: 'confirmation', interact: (page, { payroll }) => pressButton(page, payroll.finalise.action) },
+    { ...createRunSample(FINALISED_MONTH), variant: 'finalised' },
+  ],
   PayrollRow: [
     {
       ...asOwner,
