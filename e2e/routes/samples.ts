@@ -126,7 +126,11 @@ export const ROUTE_SAMPLES: Record<RouteName, RouteSample[]> = {
   PayrollRuns: [asOwner],
   PayrollRun: [
     { ...createRunSample(DRAFT_MONTH), variant: 'draft' },
-    { ...createRunSample(DRAFT_MONTH), variant: 'confirmation', interact: (page, { payroll }) => pressButton(page, payroll.finalise.action) },
+    {
+      ...createRunSample(DRAFT_MONTH),
+      variant: 'confirmation',
+      interact: (page, { payroll }) => pressButton(page, payroll.finalise.action),
+    },
     { ...createRunSample(FINALISED_MONTH), variant: 'finalised' },
   ],
   PayrollRow: [

@@ -5,7 +5,7 @@ import { spacing } from '@/shared/theme/tokens';
 import { useIsWide } from '@/shared/theme/useIsWide';
 
 import { OfflineBanner } from './OfflineBanner';
-import type { QueryResult } from './queryResult';
+import { hasFailedToLoad, type QueryResult } from './queryResult';
 import { QueryState } from './QueryState';
 import { contentStyles, ScreenFrame, useContentBottomPadding, type ScreenFrameProps } from './ScreenFrame';
 import { Spinner } from './Spinner';
@@ -21,6 +21,8 @@ export interface ListQueryResult<Item> extends QueryResult<{ items: readonly Ite
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   query: ListQueryResult<Item>;
+  /** The query that `children` show. It is refetched with `query`, and when both fail they share one error card. */
+  summaryQuery?: QueryResult<unknown>;
   /** Replaces the query's items, for a list that is filtered or sorted on the device. */
   items?: readonly Item[];
   getKey: (item: Item) => string;
@@ -31,11 +33,11 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** An `EmptyState`, shown only when the query succeeded with no items. */
   empty: ReactNode;
   skeleton?: ReactNode;
-  /** Replaces the default, which refetches `query`. */
+  /** Replaces the default, which refetches the queries. */
   onRefresh?: () => unknown;
   /** Limits the content to the width of a form on wide windows. */
   narrow?: boolean;
-  /** Content above the rows, such as search and filters. It stays mounted in every state. */
+  /** Content above the rows, such as search and filters. It stays mounted while `query` loads or fails. */
   children?: ReactNode;
   /** Content below the rows. */
   listFooter?: ReactNode;
@@ -44,19 +46,22 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
 /** A page whose main content is a virtualised, paged list, with its loading, error and empty states. */
 export function ListScreen<Item>({
   query,
+  summaryQuery,
   items = query.currentData?.items ?? [],
   getKey,
   renderItem,
   table,
   empty,
   skeleton,
-  onRefresh = query.refetch,
+  onRefresh,
   narrow = false,
   children,
   listFooter,
   ...frame
 }: ListScreenProps<Item>) {
-  const refreshControl = useRefreshControl(onRefresh);
+  const refetch = () => Promise.all([query.refetch(), summaryQuery?.refetch()]);
+  const sharesErrorCard = summaryQuery !== undefined && [query, summaryQuery].every(hasFailedToLoad);
+  const refreshControl = useRefreshControl(onRefresh ?? refetch);
   const paddingBottom = useContentBottomPadding(frame);
   const activeTable = useIsWide() ? table : undefined;
   const column = [contentStyles.column, narrow && contentStyles.narrow];
@@ -93,8 +98,8 @@ export function ListScreen<Item>({
             {frame.header}
             <View style={[column, contentStyles.stack]}>
               <OfflineBanner />
-              {children}
-              <QueryState query={query} skeleton={skeleton}>
+              {!sharesErrorCard && children}
+              <QueryState query={{ ...query, refetch }} skeleton={skeleton}>
                 {() =>
                   items.length === 0 ? (
                     empty

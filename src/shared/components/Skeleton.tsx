@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View, type DimensionValue } from 'react-native';
 
@@ -15,10 +15,16 @@ interface SkeletonProps {
   radius?: number;
 }
 
+/** Only the blocks pulse: a translucent card would show the header block that it overlaps. */
+const OpacityContext = createContext<Animated.Value | number>(1);
+
 /** One grey block. Compose several in the shape of the content and pass them to `QueryState`. */
 export function Skeleton({ width = '100%', height = 14, radius = 6 }: SkeletonProps) {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.track }} />;
+  const opacity = use(OpacityContext);
+  return (
+    <Animated.View style={{ width, height, opacity, borderRadius: radius, backgroundColor: colors.track }} />
+  );
 }
 
 /** Rows with an avatar and two lines. */
@@ -78,13 +84,8 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('states.loading')}
-      style={{ opacity, gap: spacing.md }}
-    >
-      {children}
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={t('states.loading')} style={{ gap: spacing.md }}>
+      <OpacityContext value={opacity}>{children}</OpacityContext>
+    </View>
   );
 }

@@ -9,6 +9,11 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
+/** Reports whether the query has failed and has no data to show. */
+export function hasFailedToLoad({ currentData, error, isFetching }: QueryResult<unknown>): boolean {
+  return currentData === undefined && Boolean(error) && !isFetching;
+}
+
 type CombinedData<Queries> = {
   [Key in keyof Queries]: Queries[Key] extends QueryResult<unknown>
     ? NonNullable<Queries[Key]['currentData']>

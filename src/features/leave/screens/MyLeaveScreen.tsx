@@ -29,7 +29,7 @@ export default function MyLeaveScreen({ navigation }: ScreenProps<'MyLeave'>) {
         />
       }
       query={requests}
-      onRefresh={() => Promise.all([balances.refetch(), requests.refetch()])}
+      summaryQuery={balances}
       getKey={(request) => request.id}
       renderItem={(request) => <LeaveRequestCard key={request.id} request={request} />}
       skeleton={<ListSkeleton rowCount={3} />}

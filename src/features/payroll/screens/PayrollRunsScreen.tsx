@@ -55,7 +55,7 @@ export default function PayrollRunsScreen({ navigation }: ScreenProps<'PayrollRu
     <ListScreen
       header={<HeaderBlock title={t('runs.title')} overlap />}
       query={runs}
-      onRefresh={() => Promise.all([runs.refetch(), due.refetch()])}
+      summaryQuery={due}
       getKey={(run) => run.id}
       table={{ columns, onPressRow: openRun }}
       renderItem={(run) => (

@@ -22,7 +22,7 @@ export default function MySalaryScreen() {
     <ListScreen
       header={<HeaderBlock title={t('salary.title')} subtitle={t('salary.subtitle')} overlap />}
       query={slipsQuery}
-      onRefresh={() => Promise.all([monthQuery.refetch(), slipsQuery.refetch()])}
+      summaryQuery={monthQuery}
       getKey={(payslip) => payslip.id}
       renderItem={(payslip) => (
         <Card variant="flush">
