@@ -6,6 +6,7 @@ import { PREVIOUS_SCREEN_TEXT, renderComponent } from '@/testing/render';
 
 import { ListScreen, type ListQueryResult } from './ListScreen';
 import { combineQueries } from './queryResult';
+import { QueryState } from './QueryState';
 import { Text } from './Text';
 
 const NAMES = { items: ['Asha', 'Ravi'] };
@@ -48,6 +49,26 @@ test('offers Retry after an error, and not the empty state', async () => {
 
   expect(query.refetch).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Nobody yet')).toBeNull();
+});
+
+test('one Retry refetches both the list and its summary when both failed', async () => {
+  const query = { error: SERVER_ERROR, isFetching: false, refetch: jest.fn() };
+  const summaryQuery = { ...query, refetch: jest.fn() };
+  renderComponent(
+    <ListScreen<string>
+      query={query}
+      summaryQuery={summaryQuery}
+      getKey={String}
+      renderItem={(name) => <Text>{name}</Text>}
+      empty={null}
+    >
+      <QueryState query={summaryQuery}>{() => null}</QueryState>
+    </ListScreen>,
+  );
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(query.refetch).toHaveBeenCalledTimes(1);
+  expect(summaryQuery.refetch).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the items when a refresh fails', () => {
