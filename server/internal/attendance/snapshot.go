@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"kaamkaaj/api"
 	"kaamkaaj/internal/civil"
 	"kaamkaaj/internal/company"
 	"kaamkaaj/internal/database"
@@ -25,6 +26,10 @@ const punchEventsStatement = `
 		ORDER BY at, sequence
 	) AS punches
 	ORDER BY selected.position, at, sequence`
+
+// maxFilteredMemberCount is the number of members above which planning a filter on their ids takes longer than
+// loading the shifts, leave and corrections of the whole company.
+const maxFilteredMemberCount = 100
 
 type dayKey struct {
 	MemberID uuid.UUID
@@ -58,18 +63,22 @@ func (s *Service) LoadDays(ctx context.Context, companyID uuid.UUID, members []m
 
 func (s *Service) loadSnapshot(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, from, to civil.Date) (*snapshot, error) {
 	records := &snapshot{now: s.deps.Clock(), from: from, to: to}
+	filter := memberIDs
+	if len(memberIDs) > maxFilteredMemberCount {
+		filter = nil
+	}
 	var err error
 	if records.company, err = s.deps.Companies.Load(ctx, companyID); err != nil {
 		return nil, err
 	}
-	if records.calendar, err = s.deps.Schedule.LoadCalendar(ctx, companyID, memberIDs); err != nil {
+	if records.calendar, err = s.deps.Schedule.LoadCalendar(ctx, companyID, filter); err != nil {
 		return nil, err
 	}
-	if records.leave, err = s.deps.Leave.LoadApproved(ctx, companyID, memberIDs, from, to); err != nil {
+	if records.leave, err = s.deps.Leave.LoadApproved(ctx, companyID, filter, from, to); err != nil {
 		return nil, err
 	}
 	var corrections []Correction
-	if err = s.queryCorrections(ctx, companyID, memberIDs, from, to).Find(&corrections).Error; err != nil {
+	if err = s.queryCorrections(ctx, companyID, filter, from, to).Find(&corrections).Error; err != nil {
 		return nil, err
 	}
 	records.corrections = make(map[dayKey]*Correction, len(corrections))
@@ -81,9 +90,13 @@ func (s *Service) loadSnapshot(ctx context.Context, companyID uuid.UUID, memberI
 	return records, err
 }
 
+// queryCorrections selects the corrections of memberIDs, or of every member when it is nil.
 func (s *Service) queryCorrections(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, from, to civil.Date) *gorm.DB {
-	return s.deps.DB.InCompany(ctx, companyID).Model(&Correction{}).
-		Where("member_id = ANY(?) AND date BETWEEN ? AND ?", database.IDArray(memberIDs), from, to)
+	query := s.deps.DB.InCompany(ctx, companyID).Model(&Correction{}).Where("date BETWEEN ? AND ?", from, to)
+	if memberIDs == nil {
+		return query
+	}
+	return query.Where("member_id = ANY(?)", database.IDArray(memberIDs))
 }
 
 // loadPunchEvents scans the rows itself: a month of 500 members has 26,000, and GORM's reflection doubles the time.
@@ -94,14 +107,21 @@ func (s *Service) loadPunchEvents(ctx context.Context, companyID uuid.UUID, memb
 	}
 	defer rows.Close()
 
-	punches := make(map[uuid.UUID][]PunchEvent, len(memberIDs))
-	var memberIndex int
-	var event PunchEvent
+	// database/sql assigns these types directly, and converts any other through text.
+	var position, flags, acceptedFlags int64
+	var punchType string
+	var at time.Time
+	eventsByPosition := make([][]PunchEvent, len(memberIDs))
 	for rows.Next() {
-		if err := rows.Scan(&memberIndex, &event.Type, &event.At, &event.Flags, &event.AcceptedFlags); err != nil {
+		if err := rows.Scan(&position, &punchType, &at, &flags, &acceptedFlags); err != nil {
 			return nil, err
 		}
-		punches[memberIDs[memberIndex]] = append(punches[memberIDs[memberIndex]], event)
+		event := PunchEvent{Type: api.PunchType(punchType), At: at, Flags: FlagSet(flags), AcceptedFlags: FlagSet(acceptedFlags)}
+		eventsByPosition[position] = append(eventsByPosition[position], event)
+	}
+	punches := make(map[uuid.UUID][]PunchEvent, len(memberIDs))
+	for position, events := range eventsByPosition {
+		punches[memberIDs[position]] = events
 	}
 	return punches, rows.Err()
 }

@@ -8,12 +8,13 @@ import (
 )
 
 // IST is the zone of every business date. India has no daylight saving time.
-var IST = time.FixedZone("IST", 5*60*60+30*60)
+var IST = time.FixedZone("IST", istOffsetSeconds)
 
 const (
-	secondsPerDay = 24 * 60 * 60
-	minYear       = 1900
-	maxYear       = 2100
+	istOffsetSeconds = 5*60*60 + 30*60
+	secondsPerDay    = 24 * 60 * 60
+	minYear          = 1900
+	maxYear          = 2100
 )
 
 // Date is a calendar date, stored as the number of days since 1970-01-01.
@@ -66,7 +67,7 @@ func parseWithinYearRange(layout, text string) (time.Time, error) {
 
 // Start returns the instant at which the date begins in IST.
 func (d Date) Start() time.Time {
-	return time.Date(1970, time.January, 1+int(d), 0, 0, 0, 0, IST)
+	return time.Unix(int64(d)*secondsPerDay-istOffsetSeconds, 0).In(IST)
 }
 
 // At returns the instant of timeOfDay on the date.

@@ -7,6 +7,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -29,7 +30,8 @@ type DB struct {
 
 // Open connects to url. GORM fills CreatedAt and UpdatedAt fields from clock.
 func Open(url string, clock civil.Clock) (*DB, error) {
-	orm, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(configureConnection)}})
+	orm, err := gorm.Open(dialector, &gorm.Config{
 		// GORM's log contains query parameters, and so personal data.
 		Logger:                 logger.Discard,
 		NowFunc:                clock,

@@ -29,7 +29,7 @@ type roster struct {
 // It omits an id that is not a member of the company.
 func (s *Service) loadRoster(ctx context.Context, companyID uuid.UUID, memberIDs []uuid.UUID, openRequests []Request, otherSpans ...Span) (roster, error) {
 	loaded := roster{members: map[uuid.UUID]member.Member{}, correctedCapacity: map[memberDate]HalfDays{}}
-	members, err := s.members.LoadByIDs(ctx, companyID, memberIDs)
+	members, err := s.members.LoadRosterByIDs(ctx, companyID, memberIDs)
 	if err != nil {
 		return roster{}, err
 	}

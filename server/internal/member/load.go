@@ -22,14 +22,12 @@ const EmployedCondition = `EXISTS (
 	AND start_date <= @to AND (end_date IS NULL OR end_date >= @from))`
 
 const (
-	derivedColumns = CountedCondition + ` AS is_counted, (
+	periodsColumn = `(
 		SELECT json_agg(json_build_object('from', start_date, 'to', end_date) ORDER BY start_date)
 		FROM employment_periods WHERE company_id = members.company_id AND member_id = members.id) AS periods`
-	allColumns = "members.*, " + derivedColumns
-	// attendanceColumns is what lists of people, attendance and leave read.
-	attendanceColumns = `members.id, members.company_id, members.auth_user_id, members.name, members.app_role,
-		members.department, members.designation, members.office_id, members.attendance_mode, members.location_policy,
-		members.untracked_periods, members.first_sign_in_date, members.access_ends_at, ` + derivedColumns
+	allColumns       = "members.*, " + CountedCondition + " AS is_counted, " + periodsColumn
+	workplaceColumns = "members.id, members.company_id, members.name, office_id, attendance_mode, location_policy, " +
+		"untracked_periods, first_sign_in_date, " + periodsColumn
 	nameOrder = "lower(members.name), members.id"
 )
 
@@ -63,16 +61,11 @@ func (s *Service) LoadEmployed(ctx context.Context, companyID uuid.UUID, from, t
 	return findMembers(filterEmployed(s.queryMembers(ctx, companyID, allColumns), from, to))
 }
 
-// LoadRoster is LoadEmployed without contact, personal and payment details.
-func (s *Service) LoadRoster(ctx context.Context, companyID uuid.UUID, from, to civil.Date) ([]Member, error) {
-	return findMembers(filterEmployed(s.queryMembers(ctx, companyID, attendanceColumns), from, to))
-}
-
 func filterEmployed(query *gorm.DB, from, to civil.Date) *gorm.DB {
 	return query.Where(CountedCondition).Where(EmployedCondition, map[string]any{"from": from, "to": to})
 }
 
-// Workplace is what a punch needs to know about one member. Member has the fields that LoadRoster fills.
+// Workplace is what a punch needs to know about one member. Member has the fields of workplaceColumns.
 type Workplace struct {
 	Member              Member            `gorm:"embedded"`
 	Calendar            schedule.Calendar `gorm:"serializer:json"`
@@ -80,7 +73,7 @@ type Workplace struct {
 	AllowUnlocatedPunch bool
 }
 
-var workplaceStatement = "SELECT " + attendanceColumns + ", companies.allow_unlocated_punch, " +
+var workplaceStatement = "SELECT " + workplaceColumns + ", companies.allow_unlocated_punch, " +
 	company.OfficesExpression + " AS offices, " +
 	schedule.BuildCalendarExpression("member_id = @memberID") + ` AS calendar
 	FROM members JOIN companies ON companies.id = members.company_id

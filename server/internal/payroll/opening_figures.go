@@ -28,13 +28,14 @@ func (s *Service) ListOpeningFigures(ctx context.Context, actor access.Actor, se
 	if err != nil {
 		return api.OpeningFiguresList{}, err
 	}
-	histories, err := s.loadTaxHistories(ctx, actor.CompanyID, nil, due.Month)
-	if err != nil {
-		return api.OpeningFiguresList{}, err
-	}
 	search = strings.ToLower(textinput.CleanLine(search))
 	inputs = slices.DeleteFunc(inputs, func(input Input) bool { return !strings.Contains(strings.ToLower(input.Member.Name), search) })
 	inputs, nextCursor, err := database.SlicePage(inputs, page)
+	if err != nil {
+		return api.OpeningFiguresList{}, err
+	}
+	memberIDs := presentAll(inputs, func(input *Input) uuid.UUID { return input.Member.ID })
+	histories, err := s.loadTaxHistories(ctx, actor.CompanyID, memberIDs, due.Month)
 	items := presentAll(inputs, func(input *Input) api.MemberOpeningFigures {
 		salary, history := input.getClosingSalary(), histories[input.Member.ID]
 		item := api.MemberOpeningFigures{

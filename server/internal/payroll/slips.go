@@ -42,12 +42,22 @@ func (s *Service) LoadSlip(ctx context.Context, actor access.Actor, payslipID uu
 
 // LoadRunSlips returns a run and its slips in order of name. The caller must be a manager.
 func (s *Service) LoadRunSlips(ctx context.Context, actor access.Actor, runID uuid.UUID) (Run, []Payslip, error) {
+	return s.loadRunSlips(ctx, actor, runID, "id, company_id, run_id, member_id, month, paid_on, employee, pay")
+}
+
+// LoadRunPayments is LoadRunSlips for summaries of what is paid to whom. Pay has only Net, PF and ESI.
+func (s *Service) LoadRunPayments(ctx context.Context, actor access.Actor, runID uuid.UUID) (Run, []Payslip, error) {
+	return s.loadRunSlips(ctx, actor, runID,
+		"id, member_id, paid_on, employee, jsonb_build_object('net', net, 'pf', pay -> 'pf', 'esi', pay -> 'esi') AS pay")
+}
+
+func (s *Service) loadRunSlips(ctx context.Context, actor access.Actor, runID uuid.UUID, columns string) (Run, []Payslip, error) {
 	run, err := s.loadRun(ctx, actor.CompanyID, runID)
 	if err != nil {
 		return run, nil, err
 	}
 	var slips []Payslip
-	err = s.querySlips(ctx, &run).Order(slipOrder).Find(&slips).Error
+	err = s.querySlips(ctx, &run).Select(columns).Order(slipOrder).Find(&slips).Error
 	return run, slips, err
 }
 

@@ -55,7 +55,7 @@ func getNet(pay *payroll.Pay) int64 { return pay.Net }
 
 // GetExports describes a run's files. It is for managers, and returns RUN_NOT_FINALISED for a draft.
 func (s *Service) GetExports(ctx context.Context, actor access.Actor, runID uuid.UUID) (api.PayrollExports, error) {
-	run, slips, err := s.loadExportSlips(ctx, actor, runID, true)
+	run, slips, err := s.loadExportSlips(ctx, s.payroll.LoadRunPayments, actor, runID, true)
 	if err != nil {
 		return api.PayrollExports{}, err
 	}
@@ -79,7 +79,7 @@ func (s *Service) Export(ctx context.Context, actor access.Actor, runID uuid.UUI
 	}
 	format := exportFormats[formatIndex]
 	// The slips and the register stay exactly as they were finalised.
-	run, allSlips, err := s.loadExportSlips(ctx, actor, runID, format.findOmission != nil)
+	run, allSlips, err := s.loadExportSlips(ctx, s.payroll.LoadRunSlips, actor, runID, format.findOmission != nil)
 	if err != nil {
 		return File{}, err
 	}
@@ -108,8 +108,8 @@ func (s *Service) Export(ctx context.Context, actor access.Actor, runID uuid.UUI
 	})
 }
 
-func (s *Service) loadExportSlips(ctx context.Context, actor access.Actor, runID uuid.UUID, shouldFillDetails bool) (payroll.Run, []slip, error) {
-	run, payslips, err := s.loadFinalisedRun(ctx, actor, runID)
+func (s *Service) loadExportSlips(ctx context.Context, load runLoader, actor access.Actor, runID uuid.UUID, shouldFillDetails bool) (payroll.Run, []slip, error) {
+	run, payslips, err := loadFinalisedRun(ctx, load, actor, runID)
 	if err == nil && shouldFillDetails {
 		err = s.fillMissingDetails(ctx, run.CompanyID, payslips)
 	}
@@ -123,7 +123,7 @@ func (s *Service) loadExportSlips(ctx context.Context, actor access.Actor, runID
 // selectSlips returns the slips that the file includes, and a summary that accounts for every slip.
 func (f exportFormat) selectSlips(run payroll.Run, slips []slip) ([]slip, api.PayrollExport) {
 	summary := api.PayrollExport{ExportType: f.exportType, FileName: fmt.Sprintf(f.fileNamePattern, run.Month), Omissions: []api.ExportOmission{}}
-	var included []slip
+	included := make([]slip, 0, len(slips))
 	for _, candidate := range slips {
 		if f.findOmission != nil {
 			if reason := f.findOmission(candidate); reason != noOmission {

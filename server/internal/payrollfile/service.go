@@ -63,15 +63,18 @@ func (s *Service) GetPDF(ctx context.Context, actor access.Actor, payslipID uuid
 
 // GetDues returns what a run owes. It is for managers, and returns RUN_NOT_FINALISED for a draft.
 func (s *Service) GetDues(ctx context.Context, actor access.Actor, runID uuid.UUID) (api.RunDues, error) {
-	run, payslips, err := s.loadFinalisedRun(ctx, actor, runID)
+	run, payslips, err := loadFinalisedRun(ctx, s.payroll.LoadRunPayments, actor, runID)
 	if err != nil {
 		return api.RunDues{}, err
 	}
 	return listDues(run, payslips), nil
 }
 
-func (s *Service) loadFinalisedRun(ctx context.Context, actor access.Actor, runID uuid.UUID) (payroll.Run, []payroll.Payslip, error) {
-	run, payslips, err := s.payroll.LoadRunSlips(ctx, actor, runID)
+// runLoader is LoadRunSlips or LoadRunPayments of the payroll service.
+type runLoader func(context.Context, access.Actor, uuid.UUID) (payroll.Run, []payroll.Payslip, error)
+
+func loadFinalisedRun(ctx context.Context, load runLoader, actor access.Actor, runID uuid.UUID) (payroll.Run, []payroll.Payslip, error) {
+	run, payslips, err := load(ctx, actor, runID)
 	if err == nil && !run.IsFinalised() {
 		err = apperror.New(api.ErrorCodeRunNotFinalised, "run %s is a draft", runID)
 	}

@@ -19,23 +19,33 @@ const calendarTemplate = `json_build_object(
 			'graceMin', grace_min, 'weekOffs', week_offs) ORDER BY effective_from)
 		FROM shift_terms JOIN shifts ON shifts.id = shift_id WHERE shift_terms.company_id = @companyID),
 	'assignments', (
-		SELECT json_agg(json_build_object(
-			'memberID', member_id, 'effectiveFrom', effective_from, 'shiftID', shift_id) ORDER BY effective_from)
-		FROM shift_assignments WHERE company_id = @companyID AND %s),
+		SELECT json_agg(shared ORDER BY "effectiveFrom") FROM (
+			SELECT effective_from AS "effectiveFrom", shift_id AS "shiftID", json_agg(member_id) AS "memberIDs"
+			FROM shift_assignments WHERE company_id = @companyID AND %s GROUP BY effective_from, shift_id) AS shared),
 	'holidays', (
 		SELECT json_agg(json_build_object('date', date, 'name', name)) FROM holidays WHERE company_id = @companyID))`
 
 // UnmarshalJSON decodes the result of BuildCalendarExpression.
 func (c *Calendar) UnmarshalJSON(data []byte) error {
 	var rows struct {
-		Terms       []Terms
-		Assignments []Assignment
-		Holidays    []Holiday
+		Terms []Terms
+		// Most members share an assignment, so each one arrives once, with its members.
+		Assignments []struct {
+			Assignment
+			MemberIDs []uuid.UUID
+		}
+		Holidays []Holiday
 	}
 	if err := json.Unmarshal(data, &rows); err != nil {
 		return err
 	}
-	*c = *NewCalendar(rows.Terms, rows.Assignments, rows.Holidays)
+	var assignments []Assignment
+	for _, shared := range rows.Assignments {
+		for _, memberID := range shared.MemberIDs {
+			assignments = append(assignments, Assignment{MemberID: memberID, EffectiveFrom: shared.EffectiveFrom, ShiftID: shared.ShiftID})
+		}
+	}
+	*c = *NewCalendar(rows.Terms, assignments, rows.Holidays)
 	return nil
 }
 
