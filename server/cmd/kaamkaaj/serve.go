@@ -24,6 +24,7 @@ import (
 )
 
 func runServe(ctx context.Context) error {
+	configureGarbageCollector()
 	config, err := loadServeConfig()
 	if err != nil {
 		return err

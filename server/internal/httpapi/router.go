@@ -45,7 +45,7 @@ func NewRouter(h *Handlers, options RouterOptions) (*gin.Engine, error) {
 	engine.NoRoute(serveWebApp(options.WebApp))
 
 	operations := engine.Group(BasePath, limitRequest, authorizeRequest(h.Auth), validateRequest)
-	strictHandler := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
+	strictHandler := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext, queuePeakOperations()}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingProblem,
 		HandlerErrorFunc:         writeProblem,
 		ResponseErrorHandlerFunc: writeProblem,

@@ -66,6 +66,7 @@ func filterEmployed(query *gorm.DB, from, to civil.Date) *gorm.DB {
 }
 
 // Workplace is what a punch needs to know about one member. Member has the fields of workplaceColumns.
+// Calendar has no holidays.
 type Workplace struct {
 	Member              Member            `gorm:"embedded"`
 	Calendar            schedule.Calendar `gorm:"serializer:json"`
@@ -75,7 +76,7 @@ type Workplace struct {
 
 var workplaceStatement = "SELECT " + workplaceColumns + ", companies.allow_unlocated_punch, " +
 	company.OfficesExpression + " AS offices, " +
-	schedule.BuildCalendarExpression("member_id = @memberID") + ` AS calendar
+	schedule.BuildShiftsExpression("member_id = @memberID") + ` AS calendar
 	FROM members JOIN companies ON companies.id = members.company_id
 	WHERE members.company_id = @companyID AND members.id = @memberID`
 

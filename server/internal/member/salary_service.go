@@ -2,8 +2,11 @@ package member
 
 import (
 	"context"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"kaamkaaj/api"
 	"kaamkaaj/internal/access"
@@ -41,6 +44,36 @@ func (s *Service) SetSalary(ctx context.Context, actor access.Actor, memberID uu
 	})
 }
 
+// ReviseSalaries is SetSalary, in a fixed number of queries, for any number of members who have a salary already.
+func (s *Service) ReviseSalaries(ctx context.Context, actor access.Actor, inputsByMemberID map[uuid.UUID]api.SalaryStructureInput) error {
+	memberIDs := slices.Collect(maps.Keys(inputsByMemberID))
+	if len(memberIDs) == 0 {
+		return nil
+	}
+	return s.deps.DB.Transaction(ctx, func(ctx context.Context) error {
+		if _, err := s.deps.Companies.LoadForUpdate(ctx, actor.CompanyID); err != nil {
+			return err
+		}
+		members, err := s.LoadByIDs(ctx, actor.CompanyID, memberIDs)
+		if err != nil {
+			return err
+		}
+		structures := make([]SalaryStructure, len(members))
+		for index := range members {
+			if err := checkEditable(actor, &members[index]); err != nil {
+				return err
+			}
+			structures[index] = buildSalary(&members[index], inputsByMemberID[members[index].ID])
+		}
+		if err := s.storeStructures(ctx, actor, structures); err != nil {
+			return err
+		}
+		s.publishChange(ctx, actor.CompanyID, memberIDs...)
+		return s.deps.DB.InCompany(ctx, actor.CompanyID).Model(&Member{}).Where("id = ANY(?)", database.IDArray(memberIDs)).
+			Update("version", gorm.Expr("version + 1")).Error
+	})
+}
+
 // DeleteSalaryStructure deletes one structure, so that the one before it continues. Finalised slips do not change.
 func (s *Service) DeleteSalaryStructure(ctx context.Context, actor access.Actor, structureID uuid.UUID) error {
 	return s.deps.DB.Transaction(ctx, func(ctx context.Context) error {
@@ -68,33 +101,51 @@ func (s *Service) DeleteSalaryStructure(ctx context.Context, actor access.Actor,
 }
 
 func (s *Service) storeSalary(ctx context.Context, actor access.Actor, member *Member, input api.SalaryStructureInput) (SalaryStructure, error) {
-	if err := actor.CheckNotOwnRecord(member.ID); err != nil {
-		return SalaryStructure{}, err
-	}
-	histories, err := s.LoadSalaryStructures(ctx, member.CompanyID, []uuid.UUID{member.ID})
-	if err != nil {
-		return SalaryStructure{}, err
-	}
 	structure := buildSalary(member, input)
-	change := audit.Change{Action: api.AuditActionSalaryChanged, Target: structure.ID, MemberID: &member.ID, After: structure.getAuditValues()}
-	if previous, exists := histories[member.ID].GetStructure(structure.EffectiveFrom); exists {
-		change.Before = previous.getAuditValues()
+	if err := s.storeStructures(ctx, actor, []SalaryStructure{structure}); err != nil {
+		return SalaryStructure{}, err
 	}
 	// The owner's joining date is the day of sign-up, which says nothing about when their pay starts.
 	if !member.IsCounted && structure.EffectiveFrom < member.GetJoiningDate() {
 		member.Periods[0].From = structure.EffectiveFrom
-		if err := s.storePeriods(ctx, member); err != nil {
-			return SalaryStructure{}, err
+		return structure, s.storePeriods(ctx, member)
+	}
+	return structure, nil
+}
+
+// storeStructures stores and audits structures of different members. Each replaces one with the same effective date.
+func (s *Service) storeStructures(ctx context.Context, actor access.Actor, structures []SalaryStructure) error {
+	memberIDs := make([]uuid.UUID, len(structures))
+	for index, structure := range structures {
+		if err := actor.CheckNotOwnRecord(structure.MemberID); err != nil {
+			return err
+		}
+		memberIDs[index] = structure.MemberID
+	}
+	histories, err := s.LoadSalaryStructures(ctx, actor.CompanyID, memberIDs)
+	if err != nil {
+		return err
+	}
+	var replacedIDs database.IDArray
+	changes := make([]audit.Change, len(structures))
+	for index, structure := range structures {
+		changes[index] = audit.Change{
+			Action: api.AuditActionSalaryChanged, Target: structure.ID, MemberID: &structure.MemberID, After: structure.getAuditValues(),
+		}
+		if previous, exists := histories[structure.MemberID].GetStructure(structure.EffectiveFrom); exists {
+			changes[index].Before = previous.getAuditValues()
+			if previous.EffectiveFrom == structure.EffectiveFrom {
+				replacedIDs = append(replacedIDs, previous.ID)
+			}
 		}
 	}
-	sameDate := s.deps.DB.InCompany(ctx, member.CompanyID).Where("member_id = ? AND effective_from = ?", member.ID, structure.EffectiveFrom)
-	if err := sameDate.Delete(&SalaryStructure{}).Error; err != nil {
-		return SalaryStructure{}, err
+	if err := s.deps.DB.InCompany(ctx, actor.CompanyID).Where("id = ANY(?)", replacedIDs).Delete(&SalaryStructure{}).Error; err != nil {
+		return err
 	}
-	if err := s.deps.DB.Session(ctx).Create(&structure).Error; err != nil {
-		return SalaryStructure{}, err
+	if err := s.deps.DB.Session(ctx).Create(structures).Error; err != nil {
+		return err
 	}
-	return structure, s.deps.Audit.Record(ctx, actor, change)
+	return s.deps.Audit.Record(ctx, actor, changes...)
 }
 
 func buildSalary(member *Member, input api.SalaryStructureInput) SalaryStructure {

@@ -96,10 +96,17 @@ func (s *Service) loadEditable(ctx context.Context, actor access.Actor, memberID
 		return Setup{}, Member{}, err
 	}
 	member, err := s.loadForUpdate(ctx, actor.CompanyID, memberID)
-	if err == nil && member.AppRole == api.AppRoleOwner && !actor.IsOwner() {
-		err = apperror.Forbidden("only the owner can change the owner")
+	if err != nil {
+		return Setup{}, Member{}, err
 	}
-	return setup, member, err
+	return setup, member, checkEditable(actor, &member)
+}
+
+func checkEditable(actor access.Actor, member *Member) error {
+	if member.AppRole == api.AppRoleOwner && !actor.IsOwner() {
+		return apperror.Forbidden("only the owner can change the owner")
+	}
+	return nil
 }
 
 // omitUnchangedReferences drops the office and shift that a form sent back as it received them.

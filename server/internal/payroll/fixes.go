@@ -96,7 +96,7 @@ func (s *Service) performFix(ctx context.Context, actor access.Actor, fix propos
 			{MemberID: item.MemberID, Date: *item.SwapDate, Status: api.AttendanceStatusWeekOff},
 		}})
 	case api.PayrollFixActionUpdateTds:
-		return s.reviseSalary(ctx, actor, fix.row, func(salary *member.SalaryStructure) { salary.MonthlyTDS = *item.Amount })
+		return s.reviseSalaries(ctx, actor, []*row{fix.row}, func(salary *member.SalaryStructure) { salary.MonthlyTDS = *item.Amount })
 	}
 	return nil
 }
@@ -113,15 +113,16 @@ func (s *Service) EnrolInPF(ctx context.Context, actor access.Actor, runID uuid.
 		for _, item := range found[api.ReviewKindNotInPf] {
 			isListed[item.MemberID] = true
 		}
+		var enrolled []*row
 		for index := range calculated.rows {
 			row := &calculated.rows[index]
 			canChangePay := actor.IsOwner() || (row.Member.ID != actor.MemberID && row.Member.AppRole != api.AppRoleOwner)
-			if !isListed[row.Member.ID] || !canChangePay {
-				continue
+			if isListed[row.Member.ID] && canChangePay {
+				enrolled = append(enrolled, row)
 			}
-			if err := s.reviseSalary(ctx, actor, row, func(salary *member.SalaryStructure) { salary.PFOptIn = true }); err != nil {
-				return err
-			}
+		}
+		if err := s.reviseSalaries(ctx, actor, enrolled, func(salary *member.SalaryStructure) { salary.PFOptIn = true }); err != nil {
+			return err
 		}
 		return s.refreshDraft(ctx, run, nil)
 	})
@@ -131,13 +132,16 @@ func (s *Service) EnrolInPF(ctx context.Context, actor access.Actor, runID uuid.
 	return s.GetRun(ctx, actor, runID)
 }
 
-// reviseSalary repeats the month's closing salary as change leaves it, without touching earlier months.
-func (s *Service) reviseSalary(ctx context.Context, actor access.Actor, row *row, change func(*member.SalaryStructure)) error {
-	salary := row.getClosingSalary()
-	change(&salary)
-	_, err := s.deps.Members.SetSalary(ctx, actor, row.Member.ID, api.SalaryStructureInput{
-		EffectiveFrom: new(max(salary.EffectiveFrom, row.Days[0].Date)), MonthlyTds: &salary.MonthlyTDS, PfOptIn: &salary.PFOptIn,
-		Basic: &salary.Basic, Hra: &salary.HRA, Special: &salary.Special, OtherAllowances: &salary.OtherAllowances,
-	})
-	return err
+// reviseSalaries repeats each row's closing salary as change leaves it, without touching earlier months.
+func (s *Service) reviseSalaries(ctx context.Context, actor access.Actor, rows []*row, change func(*member.SalaryStructure)) error {
+	inputs := make(map[uuid.UUID]api.SalaryStructureInput, len(rows))
+	for _, row := range rows {
+		salary := row.getClosingSalary()
+		change(&salary)
+		inputs[row.Member.ID] = api.SalaryStructureInput{
+			EffectiveFrom: new(max(salary.EffectiveFrom, row.Days[0].Date)), MonthlyTds: &salary.MonthlyTDS, PfOptIn: &salary.PFOptIn,
+			Basic: &salary.Basic, Hra: &salary.HRA, Special: &salary.Special, OtherAllowances: &salary.OtherAllowances,
+		}
+	}
+	return s.deps.Members.ReviseSalaries(ctx, actor, inputs)
 }

@@ -22,10 +22,11 @@ const calendarTemplate = `json_build_object(
 		SELECT json_agg(shared ORDER BY "effectiveFrom") FROM (
 			SELECT effective_from AS "effectiveFrom", shift_id AS "shiftID", json_agg(member_id) AS "memberIDs"
 			FROM shift_assignments WHERE company_id = @companyID AND %s GROUP BY effective_from, shift_id) AS shared),
-	'holidays', (
-		SELECT json_agg(json_build_object('date', date, 'name', name)) FROM holidays WHERE company_id = @companyID))`
+	'holidays', %s)`
 
-// UnmarshalJSON decodes the result of BuildCalendarExpression.
+const holidaysExpression = "(SELECT json_agg(json_build_object('date', date, 'name', name)) FROM holidays WHERE company_id = @companyID)"
+
+// UnmarshalJSON decodes the result of calendarTemplate.
 func (c *Calendar) UnmarshalJSON(data []byte) error {
 	var rows struct {
 		Terms []Terms
@@ -49,11 +50,11 @@ func (c *Calendar) UnmarshalJSON(data []byte) error {
 	return nil
 }
 
-// BuildCalendarExpression returns SQL for the calendar of the company @companyID, as JSON that decodes into Calendar.
+// BuildShiftsExpression returns SQL for the company @companyID, as JSON that decodes into a Calendar without holidays.
 // memberCondition is constant SQL on the column member_id.
 // It lets a caller load the calendar in the same round trip as other data.
-func BuildCalendarExpression(memberCondition string) string {
-	return fmt.Sprintf(calendarTemplate, memberCondition)
+func BuildShiftsExpression(memberCondition string) string {
+	return fmt.Sprintf(calendarTemplate, memberCondition, "NULL")
 }
 
 // LoadCalendar returns, in one query, the calendar of memberIDs, or of every member when memberIDs is nil.
@@ -66,7 +67,7 @@ func (s *Service) LoadCalendar(ctx context.Context, companyID uuid.UUID, memberI
 		Calendar Calendar `gorm:"serializer:json"`
 	}
 	err := s.db.Session(ctx).Raw(
-		"SELECT "+BuildCalendarExpression(memberCondition)+" AS calendar",
+		"SELECT "+fmt.Sprintf(calendarTemplate, memberCondition, holidaysExpression)+" AS calendar",
 		map[string]any{"companyID": companyID, "memberIDs": database.IDArray(memberIDs)},
 	).Scan(&row).Error
 	return &row.Calendar, err
