@@ -14,11 +14,12 @@ var setupSteps = []api.SetupStep{
 }
 
 // Working hours and leave have defaults, so only the audit log shows that the owner has set them.
+// With EXISTS, PostgreSQL would expect an early match and read the whole log instead of its index.
 const setupProgressQuery = `
 	SELECT
-		EXISTS (SELECT FROM audit_entries WHERE company_id = @companyID AND action IN @shiftActions) AS has_working_hours,
+		(SELECT count(*) > 0 FROM audit_entries WHERE company_id = @companyID AND action IN @shiftActions) AS has_working_hours,
 		EXISTS (SELECT FROM members WHERE company_id = @companyID AND app_role <> 'owner') AS has_staff,
-		EXISTS (SELECT FROM audit_entries WHERE company_id = @companyID AND action IN @leaveActions) AS has_leave,
+		(SELECT count(*) > 0 FROM audit_entries WHERE company_id = @companyID AND action IN @leaveActions) AS has_leave,
 		EXISTS (SELECT FROM holidays WHERE company_id = @companyID) AS has_holidays`
 
 // buildSetupChecklist returns the owner's steps, or none once each is done or skipped.
