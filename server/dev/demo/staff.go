@@ -87,16 +87,16 @@ func buildMemberInput(index int, start, today civil.Date) api.MemberInput {
 	}
 	input.Mobile = new(fmt.Sprintf("9000000%d", 102+index))
 	input.BankAccount, input.Ifsc = new(fmt.Sprintf("5010000123%04d", 4100+37*index)), new("HDFC0000123")
-	switch {
-	case index == hrIndex:
+	switch index {
+	case hrIndex:
 		input.AppRole = new(api.AppRoleHr)
-	case index == managerIndex:
+	case managerIndex:
 		input.Salary.MonthlyTds = new(8_125 * money.Rupee)
-	case index == driverIndex:
+	case driverIndex:
 		input.LocationPolicy = new(api.LocationPolicyAnywhere)
-	case index == joinerIndex:
+	case joinerIndex:
 		input.Doj = new((today.Month() - 1).FirstDay().AddDays(15))
-	case index == devanagariNameIndex:
+	case devanagariNameIndex:
 		input.OfficialName = new("Kiran Sharma")
 	}
 	return input
