@@ -62,7 +62,14 @@ export function HeaderBlock({
               </Text>
             )}
             {Boolean(title) && (
-              <Text variant="headline" color="onHeader" role="heading" aria-level={1} numberOfLines={2}>
+              <Text
+                variant="headline"
+                color="onHeader"
+                role="heading"
+                aria-level={1}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+              >
                 {title}
               </Text>
             )}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/shared/theme/themes';
 import { spacing } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -17,8 +18,9 @@ interface QuickActionProps {
 
 /** A shortcut tile. Put several in a `Row` with `wrap` and `align="stretch"`. */
 export function QuickAction({ icon, label, tone, onPress }: QuickActionProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <Card onPress={onPress} gap="sm" style={styles.tile}>
+    <Card onPress={onPress} gap="sm" style={[styles.tile, isNarrow && styles.halfWidth]}>
       <IconTile icon={icon} tone={tone} size={44} />
       <Text variant="smallStrong" align="center">
         {label}
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  halfWidth: { flexBasis: '45%' },
 });
