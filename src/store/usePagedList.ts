@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { api, getEndpointDefinition } from './api';
 
@@ -32,6 +32,15 @@ function mergePages(pages: Page[] | undefined): Page | undefined {
   return { ...pages[0], items: pages.flatMap((page) => page.items), nextCursor: lastPage.nextCursor };
 }
 
+/** Reports whether `args` has a search, and equals the arguments that last loaded in everything else. */
+function useIsSearchOfLoadedList(args: object | typeof skipToken, isLoaded: boolean): boolean {
+  const { search, ...otherArgs }: { search?: string } = args === skipToken ? {} : args;
+  const listKey = JSON.stringify(otherArgs);
+  const [loadedListKey, setLoadedListKey] = useState<string>();
+  if (isLoaded && listKey !== loadedListKey) setLoadedListKey(listKey);
+  return Boolean(search) && listKey === loadedListKey;
+}
+
 /**
  * Pages through any `{items, nextCursor}` endpoint, such as `api.endpoints.listMembers`.
  * The result is a query for `ListScreen`, whose `currentData.items` holds all loaded pages.
@@ -43,7 +52,9 @@ export function usePagedList<Endpoint extends ListEndpoint>(
   const query = useListPagesInfiniteQuery(
     args === skipToken ? skipToken : { endpointName: endpoint.name, args },
   );
-  const pages = query.currentData?.pages;
+  // The previous rows stay while a search loads, because updating rows costs far less than mounting them again.
+  const keepsRows = useIsSearchOfLoadedList(args, query.currentData !== undefined) && query.isFetching;
+  const pages = (keepsRows ? query.data : query.currentData)?.pages;
   const currentData = useMemo(() => mergePages(pages), [pages]);
 
   return {
