@@ -1,9 +1,10 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { renderAppHook } from '@/testing/render';
 import { createPage, type StubRequest } from '@/testing/stubServer';
 
-import { api } from './api';
+import { api, type ListMembersApiArg } from './api';
 import { usePagedList } from './usePagedList';
 
 const createPagesStub =
@@ -41,4 +42,23 @@ test('reloads every page when the endpoint’s tag is invalidated', async () => 
   act(() => void store.dispatch(api.util.invalidateTags(['Members'])));
 
   await waitFor(() => expect(getNames()).toEqual(['Anita', 'Ravi']));
+});
+
+test.each([
+  [{ search: 'Ra' }, [{ name: 'Asha' }]],
+  [{ search: 'Ra', department: 'Sales' }, undefined],
+])('while %j loads, the items are %j', async (nextArgs, expected) => {
+  const { result, server } = renderAppHook(
+    () => {
+      const [args, setArgs] = useState<ListMembersApiArg>({});
+      return { setArgs, items: usePagedList(api.endpoints.listMembers, args).currentData?.items };
+    },
+    { stubs: { 'GET /members': createPage([{ name: 'Asha' }]) } },
+  );
+  await waitFor(() => expect(result.current.items).toBeDefined());
+  server.setStubs({ 'GET /members': createPage([{ name: 'Ravi' }]) });
+  act(() => result.current.setArgs(nextArgs));
+
+  expect(result.current.items).toEqual(expected);
+  await waitFor(() => expect(result.current.items).toEqual([{ name: 'Ravi' }]));
 });

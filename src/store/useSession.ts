@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { selectMember, selectSession, type CurrentMember, type SessionState } from './sessionSlice';
@@ -28,5 +28,8 @@ export function useIsOwner(): boolean {
 /** Returns a function that reports whether the current member may change the pay, attendance or leave of `memberId`. */
 export function useCanManageMember(): (memberId: string) => boolean {
   const { id, appRole } = useCurrentMember();
-  return (memberId) => appRole === 'owner' || (appRole === 'hr' && memberId !== id);
+  return useCallback(
+    (memberId) => appRole === 'owner' || (appRole === 'hr' && memberId !== id),
+    [appRole, id],
+  );
 }

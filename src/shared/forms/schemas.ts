@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { isValidDate } from '@/shared/format/date';
-import { normalizeIdentifier, parseEmail, parseMobile } from '@/shared/format/parse';
+import { countCharacters, normalizeIdentifier, parseEmail, parseMobile } from '@/shared/format/parse';
 
 // The web app's Content-Security-Policy forbids the `new Function` with which zod compiles schemas.
 z.config({ jitless: true });
@@ -39,8 +39,15 @@ export function createErrorMap(t: TFunction<'common'>): z.core.$ZodErrorMap {
   };
 }
 
+/** `maxLength` counts code points, as the server does. zod's `max` would count an emoji twice. */
 export function optionalText(maxLength: number) {
-  return z.string().trim().max(maxLength);
+  return z
+    .string()
+    .trim()
+    .superRefine((text, context) => {
+      if (countCharacters(text) > maxLength)
+        context.addIssue({ code: 'too_big', origin: 'string', maximum: maxLength });
+    });
 }
 
 export function requiredText(maxLength: number) {

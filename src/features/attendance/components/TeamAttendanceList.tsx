@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
@@ -41,7 +41,6 @@ export function TeamAttendanceList({
 }: TeamAttendanceListProps) {
   const { t } = useTranslation(['attendance', 'common']);
   const navigation = useNavigation();
-  const getSummary = useDaySummary();
   const columns = useTeamColumns();
   // Undefined follows today across midnight.
   const [chosenDate, setChosenDate] = useState(initialDate);
@@ -65,7 +64,10 @@ export function TeamAttendanceList({
 
   const isFiltered = Boolean(filter.status ?? filter.officeId) || filter.flagged || search !== '';
   const hasMembers = isFiltered || Boolean(counts?.total);
-  const openDay = ({ memberId }: AttendanceDay) => navigation.navigate('AttendanceDay', { date, memberId });
+  const openDay = useCallback(
+    ({ memberId }: AttendanceDay) => navigation.navigate('AttendanceDay', { date, memberId }),
+    [navigation, date],
+  );
 
   function clearFilters() {
     setFilter({});
@@ -86,17 +88,7 @@ export function TeamAttendanceList({
         query={query}
         getKey={(day) => day.memberId}
         table={{ columns, onPressRow: openDay }}
-        renderItem={(day) => (
-          <Card variant="flush">
-            <ListRow
-              leading={<Avatar name={day.memberName} />}
-              title={day.memberName}
-              subtitle={getSummary(day)}
-              trailing={<DayPills day={day} />}
-              onPress={() => openDay(day)}
-            />
-          </Card>
-        )}
+        renderItem={(day) => <DayRow day={day} onPress={openDay} />}
         empty={
           isFiltered ? (
             <EmptyState
@@ -140,6 +132,26 @@ export function TeamAttendanceList({
     </>
   );
 }
+
+interface DayRowProps {
+  day: AttendanceDay;
+  onPress: (day: AttendanceDay) => void;
+}
+
+const DayRow = memo(function DayRow({ day, onPress }: DayRowProps) {
+  const getSummary = useDaySummary();
+  return (
+    <Card variant="flush">
+      <ListRow
+        leading={<Avatar name={day.memberName} />}
+        title={day.memberName}
+        subtitle={getSummary(day)}
+        trailing={<DayPills day={day} />}
+        onPress={() => onPress(day)}
+      />
+    </Card>
+  );
+});
 
 function NoMembers() {
   const { t } = useTranslation('attendance');

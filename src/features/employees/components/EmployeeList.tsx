@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/shared/components/ActionSheet';
@@ -43,7 +43,10 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
 
   const isFiltered = Object.values(args).some((value) => value !== undefined);
   const hasOnlyOwner = !isFiltered && query.currentData?.items.length === 1;
-  const openMember = ({ id }: Member) => navigation.navigate('EmployeeDetail', { memberId: id });
+  const openMember = useCallback(
+    ({ id }: Member) => navigation.navigate('EmployeeDetail', { memberId: id }),
+    [navigation],
+  );
 
   function clearFilters() {
     searchField.current?.clear();
@@ -56,18 +59,7 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
       query={query}
       onRefresh={() => Promise.all([query.refetch(), counts.refetch()])}
       getKey={(member) => member.id}
-      renderItem={(member) => (
-        <Card variant="flush">
-          <ListRow
-            title={member.name}
-            subtitle={describeJob(member) || formatMobile(member.mobile)}
-            leading={<Avatar name={member.name} />}
-            trailing={<MemberPill member={member} />}
-            onPress={() => openMember(member)}
-            onLongPress={() => setMenuMember(member)}
-          />
-        </Card>
-      )}
+      renderItem={(member) => <MemberRow member={member} onPress={openMember} onLongPress={setMenuMember} />}
       table={{ columns, onPressRow: openMember }}
       empty={
         <EmptyState
@@ -107,6 +99,27 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
     </ListScreen>
   );
 }
+
+interface MemberRowProps {
+  member: Member;
+  onPress: (member: Member) => void;
+  onLongPress: (member: Member) => void;
+}
+
+const MemberRow = memo(function MemberRow({ member, onPress, onLongPress }: MemberRowProps) {
+  return (
+    <Card variant="flush">
+      <ListRow
+        title={member.name}
+        subtitle={describeJob(member) || formatMobile(member.mobile)}
+        leading={<Avatar name={member.name} />}
+        trailing={<MemberPill member={member} />}
+        onPress={() => onPress(member)}
+        onLongPress={() => onLongPress(member)}
+      />
+    </Card>
+  );
+});
 
 function MemberMenu({
   member,

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
@@ -49,8 +50,13 @@ function NetText({ slip }: { slip: Payslip }) {
   );
 }
 
+interface SlipRowProps {
+  slip: Payslip;
+  onPress: (slip: Payslip) => void;
+}
+
 /** One member's row of a run, on a phone. */
-export function SlipRow({ slip, onPress }: { slip: Payslip; onPress: () => void }) {
+export const SlipRow = memo(function SlipRow({ slip, onPress }: SlipRowProps) {
   const { t } = useTranslation('payroll');
   const figures = [
     `${t('amounts.gross')} ${formatMoney(slip.gross)}`,
@@ -59,7 +65,7 @@ export function SlipRow({ slip, onPress }: { slip: Payslip; onPress: () => void 
   ];
 
   return (
-    <Card gap="sm" onPress={onPress}>
+    <Card gap="sm" onPress={() => onPress(slip)}>
       <Row>
         <Stack fill>
           <SlipName
@@ -79,7 +85,7 @@ export function SlipRow({ slip, onPress }: { slip: Payslip; onPress: () => void 
       </Text>
     </Card>
   );
-}
+});
 
 /** The same row as table columns, for wide windows. */
 export function getSlipColumns(t: TFunction<'payroll'>): TableColumn<Payslip>[] {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FinalisedRunActions } from '@/features/payslips/components/FinalisedRunActions';
@@ -49,11 +49,14 @@ function LoadedRun({ run, refetchRun }: { run: PayrollRun; refetchRun: () => unk
   const slips = usePagedList(api.endpoints.listRunPayslips, { id: run.id, search: search || undefined });
   const [selectedSlip, setSelectedSlip] = useState<Payslip>();
 
-  function openSlip(slip: Payslip) {
-    if (isDraft)
-      navigation.navigate(canChangePay(slip.memberId) ? 'PayrollRow' : 'Payslip', { payslipId: slip.id });
-    else setSelectedSlip(slip);
-  }
+  const openSlip = useCallback(
+    (slip: Payslip) => {
+      if (isDraft)
+        navigation.navigate(canChangePay(slip.memberId) ? 'PayrollRow' : 'Payslip', { payslipId: slip.id });
+      else setSelectedSlip(slip);
+    },
+    [isDraft, canChangePay, navigation],
+  );
 
   function renderFooter() {
     if (isDraft) return <FinaliseAction run={run} review={review} />;
@@ -67,7 +70,7 @@ function LoadedRun({ run, refetchRun }: { run: PayrollRun; refetchRun: () => unk
       query={slips}
       onRefresh={() => Promise.all([refetchRun(), slips.refetch(), isDraft && review.query.refetch()])}
       getKey={(slip) => slip.id}
-      renderItem={(slip) => <SlipRow slip={slip} onPress={() => openSlip(slip)} />}
+      renderItem={(slip) => <SlipRow slip={slip} onPress={openSlip} />}
       table={{ columns: getSlipColumns(t), onPressRow: openSlip }}
       empty={<NoSalaries title={t('run.emptyTitle')} isSearch={search !== ''} />}
     >
