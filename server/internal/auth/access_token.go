@@ -56,7 +56,8 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Identit
 		return Identity{}, apperror.New(api.ErrorCodeUnauthenticated, "access token is missing, invalid or expired")
 	}
 	var row identityRow
-	if err := s.db.Session(ctx).Raw(identityQuery, claims.MemberID, claims.SessionID).Scan(&row).Error; err != nil {
+	// Scan would also format the statement for a log, on every request.
+	if err := s.db.Session(ctx).Raw(identityQuery, claims.MemberID, claims.SessionID).Find(&row).Error; err != nil {
 		return Identity{}, err
 	}
 	if row.UserID == uuid.Nil || (claims.MemberID != nil && row.MemberID == uuid.Nil) {

@@ -34,7 +34,7 @@ func (s *Service) loadMemberships(ctx context.Context, userID uuid.UUID) ([]api.
 		JOIN members m ON m.mobile = u.address OR m.email = u.address
 		JOIN companies c ON c.id = m.company_id
 		WHERE u.id = ?
-		ORDER BY c.name, c.id`, userID).Scan(&rows).Error
+		ORDER BY c.name, c.id`, userID).Find(&rows).Error
 	memberships := make([]api.Membership, len(rows))
 	for index, row := range rows {
 		memberships[index] = row.Membership

@@ -43,7 +43,7 @@ func (s *Service) findRefreshToken(ctx context.Context, text string) (refreshTok
 	}
 	err = s.db.Session(ctx).Raw(`
 		SELECT t.*, s.user_id, s.member_id FROM refresh_tokens t JOIN sessions s ON s.id = t.session_id
-		WHERE t.id = ? AND s.expires_at > ?`, id, time.Now()).Scan(&token).Error
+		WHERE t.id = ? AND s.expires_at > ?`, id, time.Now()).Find(&token).Error
 	if err != nil {
 		return token, err
 	}

@@ -18,6 +18,12 @@ import (
 
 const (
 	slipOrder = "lower(name), member_id"
+	// paymentColumns halves the JSON of a slip, whose decoding is most of the time of a summary.
+	paymentColumns = `id, member_id, paid_on,
+		employee - '{relativeName,designation,department,joinedOn,pan}'::text[] AS employee,
+		json_build_object('net', net,
+			'pf', json_build_object('isCovered', pay #> '{pf,isCovered}', 'employee', pf_employee, 'eps', eps, 'employerEpf', employer_epf),
+			'esi', json_build_object('isCovered', pay #> '{esi,isCovered}', 'employee', esi_employee, 'employer', esi_employer)) AS pay`
 	// finalisedRunIDs selects the finalised runs of the company that its parameter names.
 	finalisedRunIDs = "SELECT id FROM payroll_runs WHERE company_id = ? AND status = 'finalised'"
 )
@@ -45,10 +51,9 @@ func (s *Service) LoadRunSlips(ctx context.Context, actor access.Actor, runID uu
 	return s.loadRunSlips(ctx, actor, runID, "id, company_id, run_id, member_id, month, paid_on, employee, pay")
 }
 
-// LoadRunPayments is LoadRunSlips for summaries of what is paid to whom. Pay has only Net, PF and ESI.
+// LoadRunPayments is LoadRunSlips for summaries of what is paid to whom. Employee and Pay have the fields of paymentColumns.
 func (s *Service) LoadRunPayments(ctx context.Context, actor access.Actor, runID uuid.UUID) (Run, []Payslip, error) {
-	return s.loadRunSlips(ctx, actor, runID,
-		"id, member_id, paid_on, employee, jsonb_build_object('net', net, 'pf', pay -> 'pf', 'esi', pay -> 'esi') AS pay")
+	return s.loadRunSlips(ctx, actor, runID, paymentColumns)
 }
 
 func (s *Service) loadRunSlips(ctx context.Context, actor access.Actor, runID uuid.UUID, columns string) (Run, []Payslip, error) {

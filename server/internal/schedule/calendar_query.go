@@ -69,6 +69,6 @@ func (s *Service) LoadCalendar(ctx context.Context, companyID uuid.UUID, memberI
 	err := s.db.Session(ctx).Raw(
 		"SELECT "+fmt.Sprintf(calendarTemplate, memberCondition, holidaysExpression)+" AS calendar",
 		map[string]any{"companyID": companyID, "memberIDs": database.IDArray(memberIDs)},
-	).Scan(&row).Error
+	).Find(&row).Error
 	return &row.Calendar, err
 }
