@@ -66,11 +66,11 @@ func TestCorrectionToPresentGivesTheLeaveDayBack(t *testing.T) {
 
 func TestTeamWithoutPunchesIsMarkedWithoutAReason(t *testing.T) {
 	f := newFixture(t)
-	helper := f.owner.MustAddMember(apitest.JSON{"attendanceMode": "manual"})
+	manualMember := f.owner.MustAddMember(apitest.JSON{"attendanceMode": "manual"})
 	f.server.SetNow("2026-06-09 11:00")
 
 	f.owner.Put("/attendance/corrections", apitest.JSON{"items": []apitest.JSON{
-		{"memberId": helper.ID, "date": "2026-06-09", "status": "present"},
+		{"memberId": manualMember.ID, "date": "2026-06-09", "status": "present"},
 		{"memberId": f.employee.GetMemberID(), "date": "2026-06-09", "status": "absent"},
 	}}).RequireSuccess()
 

@@ -51,10 +51,10 @@ func TestAbsenceStartsTheDayAfterTheFirstSignIn(t *testing.T) {
 
 func TestManualMemberIsNeverAbsentAutomatically(t *testing.T) {
 	f := newFixture(t)
-	helper := f.owner.MustAddEmployee(apitest.JSON{"attendanceMode": "manual"})
+	manualMember := f.owner.MustAddEmployee(apitest.JSON{"attendanceMode": "manual"})
 	f.server.SetNow("2026-07-01 08:00")
 
-	assert.Equal(t, api.AttendanceCounts{Total: 30, NotMarked: 26, WeekOff: 4}, listMonth(helper, "2026-06").Counts)
+	assert.Equal(t, api.AttendanceCounts{Total: 30, NotMarked: 26, WeekOff: 4}, listMonth(manualMember, "2026-06").Counts)
 }
 
 func TestNobodyIsAbsentWhileTheCompanyIsReadOnly(t *testing.T) {
