@@ -18,12 +18,8 @@ type WorkDay struct {
 
 // NewWorkDay returns the member's work day of date.
 func NewWorkDay(calendar *schedule.Calendar, memberID uuid.UUID, date civil.Date) WorkDay {
-	return WorkDay{
-		Date:  date,
-		Start: calendar.GetWorkDayStart(memberID, date),
-		End:   calendar.GetWorkDayEnd(memberID, date),
-		Shift: calendar.GetShift(memberID, date),
-	}
+	start, end, shift := calendar.GetWorkDay(memberID, date)
+	return WorkDay{Date: date, Start: start, End: end, Shift: shift}
 }
 
 // HasEnded reports whether the work day is over at now.

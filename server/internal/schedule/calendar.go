@@ -75,12 +75,22 @@ func (c *Calendar) IsWorkingDay(memberID uuid.UUID, date civil.Date) bool {
 
 // GetWorkDayEnd returns the first instant after the member's work day of date, which is when the next one starts.
 func (c *Calendar) GetWorkDayEnd(memberID uuid.UUID, date civil.Date) time.Time {
+	return calculateWorkDayEnd(date, c.GetShift(memberID, date), c.GetShift(memberID, date+1))
+}
+
+// GetWorkDay returns GetWorkDayStart, GetWorkDayEnd and GetShift together, with fewer look-ups.
+func (c *Calendar) GetWorkDay(memberID uuid.UUID, date civil.Date) (start, end time.Time, shift Terms) {
+	shift = c.GetShift(memberID, date)
+	return calculateWorkDayEnd(date-1, c.GetShift(memberID, date-1), shift), calculateWorkDayEnd(date, shift, c.GetShift(memberID, date+1)), shift
+}
+
+func calculateWorkDayEnd(date civil.Date, shift, nextShift Terms) time.Time {
 	nextDate := date + 1
 	end := nextDate.Start()
-	if overtimeEnd := c.GetShift(memberID, date).GetEnd(date).Add(overtimeAllowance); overtimeEnd.After(end) {
+	if overtimeEnd := shift.GetEnd(date).Add(overtimeAllowance); overtimeEnd.After(end) {
 		end = overtimeEnd
 	}
-	if latestEnd := c.GetShift(memberID, nextDate).GetStart(nextDate).Add(-earlyArrivalAllowance); latestEnd.Before(end) {
+	if latestEnd := nextShift.GetStart(nextDate).Add(-earlyArrivalAllowance); latestEnd.Before(end) {
 		return latestEnd
 	}
 	return end
