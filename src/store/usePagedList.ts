@@ -51,6 +51,17 @@ export function usePagedList<Endpoint extends ListEndpoint>(
 ) {
   const query = useListPagesInfiniteQuery(
     args === skipToken ? skipToken : { endpointName: endpoint.name, args },
+    {
+      // Without the request's id and status, so that the screen does not render again when a request starts.
+      selectFromResult: (result) => ({
+        data: result.data,
+        currentData: result.currentData,
+        error: result.error,
+        isFetching: result.isFetching || (result.isUninitialized && args !== skipToken),
+        isFetchingNextPage: result.isFetchingNextPage,
+        hasNextPage: result.hasNextPage,
+      }),
+    },
   );
   // The previous rows stay while a search loads, because updating rows costs far less than mounting them again.
   const keepsRows = useIsSearchOfLoadedList(args, query.currentData !== undefined) && query.isFetching;

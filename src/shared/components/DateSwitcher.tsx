@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays, formatDate, getToday } from '@/shared/format/date';
@@ -16,7 +16,13 @@ interface DateSwitcherProps {
   today?: string;
 }
 
-export function DateSwitcher({ date, onChange, min, max, today = getToday() }: DateSwitcherProps) {
+export const DateSwitcher = memo(function DateSwitcher({
+  date,
+  onChange,
+  min,
+  max,
+  today = getToday(),
+}: DateSwitcherProps) {
   const { t } = useTranslation('common');
   const { formatDateWithWeekday } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -49,4 +55,4 @@ export function DateSwitcher({ date, onChange, min, max, today = getToday() }: D
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from 'react';
+import { memo, useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from 'react';
 
 import { SearchField } from './SearchField';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -15,7 +15,11 @@ interface DebouncedSearchFieldProps {
 }
 
 /** Searches on the server. It holds the text itself, so that a key renders this field and not the whole list. */
-export function DebouncedSearchField({ ref, onSearch, placeholder }: DebouncedSearchFieldProps) {
+export const DebouncedSearchField = memo(function DebouncedSearchField({
+  ref,
+  onSearch,
+  placeholder,
+}: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
   const notifySearch = useEffectEvent(onSearch);
@@ -26,4 +30,4 @@ export function DebouncedSearchField({ ref, onSearch, placeholder }: DebouncedSe
   useImperativeHandle(ref, () => ({ clear: () => setText('') }), []);
 
   return <SearchField value={text} onChangeText={setText} placeholder={placeholder} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme/tokens';
@@ -26,7 +26,7 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Replaces the query's items, for a list that is filtered or sorted on the device. */
   items?: readonly Item[];
   getKey: (item: Item) => string;
-  /** Rows are recycled: give a row that has state of its own a `key`. */
+  /** Rows are recycled: give a row that has state of its own a `key`. A stable function skips unchanged rows. */
   renderItem: (item: Item, index: number) => ReactElement;
   /** Replaces `renderItem` on wide windows. */
   table?: { columns: readonly TableColumn<Item>[]; onPressRow?: (item: Item) => void };
@@ -42,6 +42,9 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Content below the rows. */
   listFooter?: ReactNode;
 }
+
+/** Pixels of rows to mount beyond each edge of the window. FlashList's default is this on phones, and 500 on the web. */
+const DRAW_DISTANCE = 250;
 
 /** A page whose main content is a virtualised, paged list, with its loading, error and empty states. */
 export function ListScreen<Item>({
@@ -66,19 +69,22 @@ export function ListScreen<Item>({
   const activeTable = useIsWide() ? table : undefined;
   const column = [contentStyles.column, narrow && contentStyles.narrow];
 
-  const renderRow = ({ item, index }: { item: Item; index: number }) => (
-    <View style={[column, !activeTable && styles.spaced]}>
-      {activeTable ? (
-        <TableRow
-          columns={activeTable.columns}
-          item={item}
-          isLast={index === items.length - 1}
-          onPress={activeTable.onPressRow}
-        />
-      ) : (
-        renderItem(item, index)
-      )}
-    </View>
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View style={[contentStyles.column, narrow && contentStyles.narrow, !activeTable && styles.spaced]}>
+        {activeTable ? (
+          <TableRow
+            columns={activeTable.columns}
+            item={item}
+            isLast={index === items.length - 1}
+            onPress={activeTable.onPressRow}
+          />
+        ) : (
+          renderItem(item, index)
+        )}
+      </View>
+    ),
+    [activeTable, items.length, narrow, renderItem],
   );
 
   return (
@@ -87,6 +93,7 @@ export function ListScreen<Item>({
         data={items}
         keyExtractor={getKey}
         renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={() => void query.loadMore?.()}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/shared/components/Avatar';
@@ -68,6 +68,19 @@ export function TeamAttendanceList({
     ({ memberId }: AttendanceDay) => navigation.navigate('AttendanceDay', { date, memberId }),
     [navigation, date],
   );
+  const renderDay = useCallback((day: AttendanceDay) => <DayRow day={day} onPress={openDay} />, [openDay]);
+  const header = useMemo(
+    () =>
+      renderHeader(
+        <IconButton
+          variant="onHeader"
+          icon="download-outline"
+          label={t('muster.title')}
+          onPress={() => setIsExporting(true)}
+        />,
+      ),
+    [renderHeader, t],
+  );
 
   function clearFilters() {
     setFilter({});
@@ -77,18 +90,11 @@ export function TeamAttendanceList({
   return (
     <>
       <ListScreen
-        header={renderHeader(
-          <IconButton
-            variant="onHeader"
-            icon="download-outline"
-            label={t('muster.title')}
-            onPress={() => setIsExporting(true)}
-          />,
-        )}
+        header={header}
         query={query}
         getKey={(day) => day.memberId}
         table={{ columns, onPressRow: openDay }}
-        renderItem={(day) => <DayRow day={day} onPress={openDay} />}
+        renderItem={renderDay}
         empty={
           isFiltered ? (
             <EmptyState

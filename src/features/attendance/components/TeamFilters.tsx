@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/shared/components/Chip';
@@ -33,7 +33,7 @@ const CATEGORY_ORDER: AttendanceCategory[] = [
 ];
 
 /** Chips for the statuses that occur, for flagged days, and for the office when there are several. */
-export function TeamFilters({ filter, counts, onChange }: TeamFiltersProps) {
+export const TeamFilters = memo(function TeamFilters({ filter, counts, onChange }: TeamFiltersProps) {
   const { t } = useTranslation(['attendance', 'common']);
   const offices = useListOfficesQuery(ALL_RECORDS).data?.items ?? [];
   const [isChoosingOffice, setIsChoosingOffice] = useState(false);
@@ -86,4 +86,4 @@ export function TeamFilters({ filter, counts, onChange }: TeamFiltersProps) {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/shared/components/Chip';
@@ -21,7 +21,11 @@ interface EmployeeFiltersProps {
   onChange: (filter: EmployeeFilter) => void;
 }
 
-export function EmployeeFilters({ filter, counts, onChange }: EmployeeFiltersProps) {
+export const EmployeeFilters = memo(function EmployeeFilters({
+  filter,
+  counts,
+  onChange,
+}: EmployeeFiltersProps) {
   const { t } = useTranslation(['employees', 'common']);
   const isWide = useIsWide();
   const departments = (counts?.departments ?? []).map(({ value }) => value).filter(Boolean);
@@ -78,7 +82,7 @@ export function EmployeeFilters({ filter, counts, onChange }: EmployeeFiltersPro
       {!isWide && sheetFilters}
     </>
   );
-}
+});
 
 interface SheetFilterProps<Value extends string> {
   label: string;

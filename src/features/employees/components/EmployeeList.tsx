@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/shared/components/ActionSheet';
@@ -39,7 +39,7 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
   const [menuMember, setMenuMember] = useState<Member>();
   const args = { ...filter, search: search || undefined };
   const query = usePagedList(api.endpoints.listMembers, args);
-  const counts = useGetMemberCountsQuery(args);
+  const counts = useGetMemberCountsQuery(args, { selectFromResult: ({ data }) => ({ data }) });
 
   const isFiltered = Object.values(args).some((value) => value !== undefined);
   const hasOnlyOwner = !isFiltered && query.currentData?.items.length === 1;
@@ -47,6 +47,11 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
     ({ id }: Member) => navigation.navigate('EmployeeDetail', { memberId: id }),
     [navigation],
   );
+  const renderMember = useCallback(
+    (member: Member) => <MemberRow member={member} onPress={openMember} onLongPress={setMenuMember} />,
+    [openMember],
+  );
+  const header = useMemo(() => renderHeader(<EmployeeListMenu />), [renderHeader]);
 
   function clearFilters() {
     searchField.current?.clear();
@@ -55,11 +60,11 @@ export function EmployeeList({ renderHeader }: EmployeeListProps) {
 
   return (
     <ListScreen
-      header={renderHeader(<EmployeeListMenu />)}
+      header={header}
       query={query}
       onRefresh={() => Promise.all([query.refetch(), counts.refetch()])}
       getKey={(member) => member.id}
-      renderItem={(member) => <MemberRow member={member} onPress={openMember} onLongPress={setMenuMember} />}
+      renderItem={renderMember}
       table={{ columns, onPressRow: openMember }}
       empty={
         <EmptyState
