@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { copyWithStructuralSharing, skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 
 import { api, getEndpointDefinition } from './api';
@@ -41,6 +41,15 @@ function useIsSearchOfLoadedList(args: object | typeof skipToken, isLoaded: bool
   return Boolean(search) && listKey === loadedListKey;
 }
 
+/** Returns `value` with the previous value's objects wherever they are equal, so that memoised rows are skipped. */
+function useStructuralSharing<Value>(value: Value): Value {
+  const [previous, setPrevious] = useState({ value, sharedValue: value });
+  if (value === previous.value) return previous.sharedValue;
+  const sharedValue = copyWithStructuralSharing(previous.sharedValue, value);
+  setPrevious({ value, sharedValue });
+  return sharedValue;
+}
+
 /**
  * Pages through any `{items, nextCursor}` endpoint, such as `api.endpoints.listMembers`.
  * The result is a query for `ListScreen`, whose `currentData.items` holds all loaded pages.
@@ -65,7 +74,7 @@ export function usePagedList<Endpoint extends ListEndpoint>(
   );
   // The previous rows stay while a search loads, because updating rows costs far less than mounting them again.
   const keepsRows = useIsSearchOfLoadedList(args, query.currentData !== undefined) && query.isFetching;
-  const pages = (keepsRows ? query.data : query.currentData)?.pages;
+  const pages = useStructuralSharing((keepsRows ? query.data : query.currentData)?.pages);
   const currentData = useMemo(() => mergePages(pages), [pages]);
 
   return {
