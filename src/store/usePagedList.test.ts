@@ -62,3 +62,20 @@ test.each([
   expect(result.current.items).toEqual(expected);
   await waitFor(() => expect(result.current.items).toEqual([{ name: 'Ravi' }]));
 });
+
+test('a search keeps the objects of the rows that it did not change', async () => {
+  const { result, server } = renderAppHook(
+    () => {
+      const [args, setArgs] = useState<ListMembersApiArg>({});
+      return { setArgs, items: usePagedList(api.endpoints.listMembers, args).currentData?.items };
+    },
+    { stubs: { 'GET /members': createPage([{ name: 'Asha' }, { name: 'Ravi' }]) } },
+  );
+  await waitFor(() => expect(result.current.items).toHaveLength(2));
+  const expected = result.current.items?.[0];
+  server.setStubs({ 'GET /members': createPage([{ name: 'Asha' }]) });
+  act(() => result.current.setArgs({ search: 'As' }));
+  await waitFor(() => expect(result.current.items).toHaveLength(1));
+
+  expect(result.current.items?.[0]).toBe(expected);
+});
