@@ -48,3 +48,17 @@ test.describe('on a wide window', () => {
     await expect(page.getByRole('navigation').getByRole('tab')).toHaveCount(5);
   });
 });
+
+test('a list keeps its scroll position below another screen', async ({ page, createCompany }) => {
+  const owner = await createCompany();
+  for (let index = 10; index < 40; index++) await owner.addMember({ name: `Worker ${index}` });
+  await openApp(page, owner, '/employees');
+  await page.getByRole('button', { name: 'Worker 10' }).hover();
+  await page.mouse.wheel(0, 1500);
+  const row = page.getByRole('button', { name: 'Worker 30' });
+  await row.click();
+  await expect(page).toHaveURL(/\/employees\/.+/);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(row).toBeInViewport();
+});
