@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Announcement, BirthdayList, FeedbackList } from '@/store/api.generated';
 
 import { OFFICE_COORDINATES } from './support/apiClient';
+import { getText } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
@@ -24,20 +25,20 @@ test('an owner posts, edits and deletes an announcement', async ({ page, createC
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByLabel('Message').fill('It is paid on Monday.');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText(/· Edited/)).toBeVisible();
+  await expect(getText(page, /· Edited/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Edit, pin or delete' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(page.getByText('Delete this announcement?')).toBeVisible();
+  await expect(getText(page, 'Delete this announcement?')).toBeVisible();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(page.getByText('No announcements yet')).toBeVisible();
+  await expect(getText(page, 'No announcements yet')).toBeVisible();
 });
 
 test('a new announcement reaches an open inbox, and a tap opens it', async ({ page, createCompany }) => {
   const owner = await createCompany();
   const isConnected = waitForLiveConnection(page);
   await openApp(page, await owner.addMember(), '/notifications');
-  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await expect(getText(page, 'No notifications yet')).toBeVisible();
   await isConnected;
 
   const { id } = await owner.post<Announcement>('/announcements', {
@@ -46,7 +47,7 @@ test('a new announcement reaches an open inbox, and a tap opens it', async ({ pa
   });
   await page.getByRole('button', { name: /New announcement from Asha Verma/ }).click();
 
-  await expect(page.getByText('It is paid on Friday.').filter({ visible: true })).toBeVisible();
+  await expect(getText(page, 'It is paid on Friday.')).toBeVisible();
   await expect.poll(async () => (await owner.get<Announcement>(`/announcements/${id}`)).readCount).toBe(1);
 });
 
@@ -56,10 +57,10 @@ test('anonymous feedback reaches the owner without a name', async ({ page, creat
 
   await page.getByRole('radio', { name: '2 out of 5, Not good' }).click();
   await page.getByLabel('Tell us more').fill('The fan is broken.');
-  await page.getByText('Send without my name').click();
+  await getText(page, 'Send without my name').click();
   await page.getByRole('button', { name: 'Send anonymously' }).click();
 
-  await expect(page.getByText('Thank you. Your feedback was sent.')).toBeVisible();
+  await expect(getText(page, 'Thank you. Your feedback was sent.')).toBeVisible();
   const { items } = await owner.get<FeedbackList>('/feedback');
   expect(items).toMatchObject([{ rating: 2, text: 'The fan is broken.', anonymous: true }]);
   expect(JSON.stringify(items)).not.toContain('Ravi');
@@ -73,7 +74,7 @@ test('an owner marks feedback as reviewed', async ({ page, createCompany }) => {
 
   await page.getByRole('button', { name: 'Mark reviewed' }).click();
 
-  await expect(page.getByText('You have reviewed everything')).toBeVisible();
+  await expect(getText(page, 'You have reviewed everything')).toBeVisible();
 });
 
 test('a colleague sends a birthday wish in one tap', async ({ page, createCompany, setClock }) => {
@@ -84,7 +85,7 @@ test('a colleague sends a birthday wish in one tap', async ({ page, createCompan
 
   await page.getByRole('button', { name: 'Wish Ravi Kumar a happy birthday' }).click();
 
-  await expect(page.getByText('Wished')).toBeVisible();
+  await expect(getText(page, 'Wished')).toBeVisible();
   expect((await celebrant.get<BirthdayList>('/birthdays')).items[0]?.wisherNames).toEqual(['Asha Verma']);
 });
 
